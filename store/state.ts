@@ -1,0 +1,99 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { ZonedTime } from "@/utils/date";
+import type { DailyPick, Entitlement, Settings } from "@/utils/records/schema";
+import { EMPTY_RECORDS, type Records } from "@/utils/records/tables";
+import type { UndoStack } from "@/utils/records/undo";
+
+export interface PersistentState {
+  readonly records: Records;
+  readonly settings: Settings;
+  /** The store's last answer, or null before the first one. */
+  readonly entitlement: Entitlement | null;
+  /** Today's pick and the picks already published for later dates. */
+  readonly dailyPicks: readonly DailyPick[];
+  /** Photos that no record refers to. Only files listed here are ever deleted, so lost records never cost files. */
+  readonly orphanPhotoIds: readonly string[];
+}
+
+export interface Banner {
+  readonly message: string;
+  readonly tone: "info" | "error";
+  readonly action?: { readonly label: string; readonly onPress: () => void };
+}
+
+export interface Confirmation {
+  readonly title: string;
+  readonly message: string;
+  readonly confirmLabel: string;
+  readonly cancelLabel?: string;
+  readonly onConfirm: () => void;
+}
+
+export type PermissionStatus = "granted" | "denied" | "undetermined";
+
+interface SessionState {
+  /** "damaged" shows the recovery screen. The state then holds everything that was still readable. */
+  readonly loadStatus: "loading" | "ready" | "damaged";
+  readonly hasSaveFailed: boolean;
+  /** Updated on each minute, on return to the foreground and on a change of zone. */
+  readonly now: ZonedTime;
+  readonly undoStacks: ReadonlyMap<string, UndoStack>;
+  /** The open page index, by notebook id. */
+  readonly openPages: ReadonlyMap<string, number>;
+  readonly selectedItemId: string | null;
+  /** The id of the fulfillment whose animation the board is playing. */
+  readonly animatingFulfillmentId: string | null;
+  readonly importProgress: { readonly completed: number; readonly total: number } | null;
+  readonly reminderPermission: PermissionStatus;
+  /** The call to the app store that is in flight. It outlives the Premium sheet, so a purchase cannot start twice. */
+  readonly pendingBillingCall: "purchase" | "restore" | null;
+  readonly banner: Banner | null;
+  readonly confirmation: Confirmation | null;
+}
+
+export type AppState = PersistentState & SessionState;
+export type AppStore = StoreApi<AppState>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  morningTime: "07:00",
+  morningOn: false,
+  eveningTime: "22:00",
+  eveningOn: false,
+  nightStart: "20:00",
+  nightOn: true,
+  colorId: "madder",
+  guideId: "rabbit",
+  locked: {},
+  defaultBackground: "grid",
+  hideLockScreenText: false,
+  hemisphere: null,
+  gestureHintSeen: false,
+  lastBackupAt: null,
+};
+
+export const EMPTY_PERSISTENT_STATE: PersistentState = {
+  records: EMPTY_RECORDS,
+  settings: DEFAULT_SETTINGS,
+  entitlement: null,
+  dailyPicks: [],
+  orphanPhotoIds: [],
+};
+
+export function createAppStore(now: ZonedTime): AppStore {
+  return createStore<AppState>(() => ({
+    ...EMPTY_PERSISTENT_STATE,
+    loadStatus: "loading",
+    hasSaveFailed: false,
+    now,
+    undoStacks: new Map(),
+    openPages: new Map(),
+    selectedItemId: null,
+    animatingFulfillmentId: null,
+    importProgress: null,
+    reminderPermission: "undetermined",
+    pendingBillingCall: null,
+    banner: null,
+    confirmation: null,
+  }));
+}
