@@ -1,5 +1,6 @@
 import { createDatabase, type Database } from "@/store/database";
 import { type AppStore, createAppStore } from "@/store/state";
+import { type CoalescingQueue, createCoalescingQueue } from "@/utils/coalescing-queue";
 import { getZonedTime, type ZonedTime } from "@/utils/date";
 
 import type { Clock, Services } from "./types";
@@ -9,6 +10,7 @@ export interface Runtime {
   readonly services: Services;
   readonly store: AppStore;
   readonly database: Database;
+  readonly saveQueue: CoalescingQueue<boolean>;
 }
 
 export function readClock(clock: Clock): ZonedTime {
@@ -20,5 +22,10 @@ export function getTimestamp({ services }: Runtime): string {
 }
 
 export function createRuntime(services: Services): Runtime {
-  return { services, store: createAppStore(readClock(services.clock)), database: createDatabase(services.storage) };
+  return {
+    services,
+    store: createAppStore(readClock(services.clock)),
+    database: createDatabase(services.storage),
+    saveQueue: createCoalescingQueue(),
+  };
 }

@@ -32,10 +32,16 @@ export interface Confirmation {
 
 export type PermissionStatus = "granted" | "denied" | "undetermined";
 
+/** "unreadable": some values failed to read. "unavailable": storage did not even list its keys. */
+export type LoadFailure = "unreadable" | "unavailable" | "newerVersion";
+
 interface SessionState {
   /** "damaged" shows the recovery screen. The state then holds everything that was still readable. */
   readonly loadStatus: "loading" | "ready" | "damaged";
+  readonly loadFailure: LoadFailure | null;
   readonly hasSaveFailed: boolean;
+  /** Orphans whose files a running transaction is writing. Cleanup skips them. */
+  readonly pendingPhotoIds: readonly string[];
   /** Updated on each minute, on return to the foreground and on a change of zone. */
   readonly now: ZonedTime;
   readonly undoStacks: ReadonlyMap<string, UndoStack>;
@@ -84,7 +90,9 @@ export function createAppStore(now: ZonedTime): AppStore {
   return createStore<AppState>(() => ({
     ...EMPTY_PERSISTENT_STATE,
     loadStatus: "loading",
+    loadFailure: null,
     hasSaveFailed: false,
+    pendingPhotoIds: [],
     now,
     undoStacks: new Map(),
     openPages: new Map(),

@@ -1,0 +1,59 @@
+import type { KeyValueStorage } from "../key-value-storage";
+import { EMPTY_PERSISTENT_STATE, type LoadFailure, type PersistentState } from "../state";
+import { readSnapshot, runWithReadTimeout } from "./reader";
+import { createStateWriter, type StateWriter } from "./writer";
+
+export { hasPersistentChange } from "./sharded-state";
+
+interface LoadResult {
+  /** Everything that was readable. After a failure, its rows may refer to missing ones. */
+  readonly state: PersistentState;
+  readonly failure: LoadFailure | null;
+}
+
+export interface Database {
+  /** Never rejects and never writes. */
+  load(): Promise<LoadResult>;
+  /** Stores `state` atomically. Rejects unless `load` has listed the stored keys. Calls must not overlap. */
+  save(state: PersistentState): Promise<void>;
+  /** Returns the state that a relaunch would load. */
+  getStoredState(): PersistentState;
+  /** Returns the raw text of the values that failed validation, by key. */
+  readQuarantinedValues(): Promise<Record<string, string>>;
+}
+
+export function createDatabase(storage: KeyValueStorage): Database {
+  let writeState: StateWriter | null = null;
+  let storedState = EMPTY_PERSISTENT_STATE;
+  let quarantinedKeys: readonly string[] = [];
+
+  return {
+    async load() {
+      writeState = null;
+      const result = await runWithReadTimeout(storage, readSnapshot);
+      if (typeof result === "string") return { state: EMPTY_PERSISTENT_STATE, failure: result };
+      writeState = createStateWriter(storage, result);
+      storedState = result.shardedState.getState();
+      quarantinedKeys = result.quarantinedKeys;
+      return { state: storedState, failure: result.isDamaged ? "unreadable" : null };
+    },
+
+    async save(state) {
+      if (writeState === null) throw new Error("Database.save requires a load that found a supported format");
+      await writeState(state);
+      storedState = state;
+    },
+
+    getStoredState: () => storedState,
+
+    readQuarantinedValues: () =>
+      runWithReadTimeout(storage, async (reader) => {
+        const values: Record<string, string> = {};
+        for (const key of quarantinedKeys) {
+          const value = await reader.getItem(key);
+          if (value !== null) values[key] = value;
+        }
+        return values;
+      }),
+  };
+}
