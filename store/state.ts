@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { ZonedTime } from "@/utils/date";
-import type { DailyPick, Entitlement, Settings } from "@/utils/records/schema";
+import type { BoardItem, DailyPick, Entitlement, Settings } from "@/utils/records/schema";
 import { EMPTY_RECORDS, type Records } from "@/utils/records/tables";
 import type { UndoStack } from "@/utils/records/undo";
 
@@ -18,7 +18,8 @@ export interface PersistentState {
 
 export interface Banner {
   readonly message: string;
-  readonly tone: "info" | "error";
+  /** "guide" shows the guide character beside the message. */
+  readonly tone: "info" | "error" | "guide";
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 
@@ -48,8 +49,8 @@ interface SessionState {
   /** The open page index, by notebook id. */
   readonly openPages: ReadonlyMap<string, number>;
   readonly selectedItemId: string | null;
-  /** The id of the fulfillment whose animation the board is playing. */
-  readonly animatingFulfillmentId: string | null;
+  /** A deleted or fulfilled item whose exit animation the board is still playing. */
+  readonly exitingItem: BoardItem | null;
   readonly importProgress: { readonly completed: number; readonly total: number } | null;
   readonly reminderPermission: PermissionStatus;
   /** The call to the app store that is in flight. It outlives the Premium sheet, so a purchase cannot start twice. */
@@ -97,7 +98,7 @@ export function createAppStore(now: ZonedTime): AppStore {
     undoStacks: new Map(),
     openPages: new Map(),
     selectedItemId: null,
-    animatingFulfillmentId: null,
+    exitingItem: null,
     importProgress: null,
     reminderPermission: "undetermined",
     pendingBillingCall: null,
