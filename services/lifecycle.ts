@@ -2,7 +2,7 @@ import { selectGuide } from "@/store/selectors";
 
 import { refreshEntitlement } from "./billing";
 import { loadState, startAutosave } from "./persistence";
-import { refreshReminderPermission, startPublishing } from "./publishing";
+import { refreshPublishing, startPublishing } from "./publishing";
 import { readClock, type Runtime } from "./runtime";
 import type { Unsubscribe } from "./types";
 
@@ -21,7 +21,7 @@ export function resumeRuntime(runtime: Runtime): void {
   if (runtime.store.getState().loadStatus !== "ready") return;
   syncAppIcon(runtime);
   void refreshEntitlement(runtime);
-  void refreshReminderPermission(runtime);
+  void refreshPublishing(runtime);
 }
 
 /** Loads the stored state, then keeps storage, reminders, widgets, the entitlement and the app icon up to date. */

@@ -53,6 +53,8 @@ interface SessionState {
   readonly exitingItem: BoardItem | null;
   readonly importProgress: { readonly completed: number; readonly total: number } | null;
   readonly reminderPermission: PermissionStatus;
+  /** Incremented to publish reminders and widgets again although none of their inputs changed. */
+  readonly publishRequestCount: number;
   /** The call to the app store that is in flight. It outlives the Premium sheet, so a purchase cannot start twice. */
   readonly pendingBillingCall: "purchase" | "restore" | null;
   readonly banner: Banner | null;
@@ -101,6 +103,7 @@ export function createAppStore(now: ZonedTime): AppStore {
     exitingItem: null,
     importProgress: null,
     reminderPermission: "undetermined",
+    publishRequestCount: 0,
     pendingBillingCall: null,
     banner: null,
     confirmation: null,
