@@ -38,7 +38,7 @@ function getJisCharacters(firstRow: number, lastRow: number): string {
 }
 
 function readDataSources(): string {
-  return readdirSync(DATA_DIRECTORY)
+  return readdirSync(DATA_DIRECTORY, { recursive: true, encoding: "utf8" })
     .filter((fileName) => fileName.endsWith(".ts"))
     .map((fileName) => readFileSync(path.join(DATA_DIRECTORY, fileName), "utf8"))
     .join("");

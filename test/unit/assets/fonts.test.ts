@@ -11,7 +11,7 @@ function readFont(fileName) {
 
 function readDataKanji() {
   const dataDirectory = path.join(ROOT_DIRECTORY, "data");
-  return readdirSync(dataDirectory)
+  return readdirSync(dataDirectory, { recursive: true })
     .filter((fileName) => fileName.endsWith(".ts"))
     .flatMap((fileName) => readFileSync(path.join(dataDirectory, fileName), "utf8").match(/\p{Script=Han}/gu) ?? []);
 }
