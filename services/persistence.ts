@@ -1,6 +1,5 @@
 import { hasPersistentChange } from "@/store/database";
-import { applyDiff } from "@/utils/records/diff";
-import { buildRepairEdit } from "@/utils/records/repair";
+import { repairReferences } from "@/utils/records/repair";
 
 import { deleteOrphanPhotos } from "./photo-cleanup";
 import type { Runtime } from "./runtime";
@@ -41,7 +40,7 @@ export function startAutosave(runtime: Runtime): Unsubscribe {
 /** Opens the app with the records in the store, after repairing their references. Unreadable values stay in storage. */
 export async function acceptLoadedState(runtime: Runtime): Promise<void> {
   runtime.store.setState(({ records }) => ({
-    records: applyDiff(records, buildRepairEdit(records)),
+    records: repairReferences(records),
     loadStatus: "ready",
     loadFailure: null,
   }));

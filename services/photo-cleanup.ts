@@ -1,5 +1,5 @@
 import type { AppState } from "@/store/state";
-import { getPhotoFileName, PHOTO_VARIANTS } from "@/utils/photo-files";
+import { getPhotoFileNames } from "@/utils/photo-files";
 import { getDiffPhotoIds, getRecordPhotoIds } from "@/utils/records/queries";
 
 import type { Runtime } from "./runtime";
@@ -8,7 +8,7 @@ import type { Runtime } from "./runtime";
 function getReleasedPhotoIds({ orphanPhotoIds, pendingPhotoIds, undoStacks }: AppState): string[] {
   if (orphanPhotoIds.length === 0) return [];
   const undoPhotoIds = [...undoStacks.values()].flat().flatMap((entry) => [...getDiffPhotoIds(entry, "after")]);
-  const heldIds = new Set([...pendingPhotoIds, ...undoPhotoIds]);
+  const heldIds = new Set([...pendingPhotoIds.flat(), ...undoPhotoIds]);
   return orphanPhotoIds.filter((id) => !heldIds.has(id));
 }
 
@@ -25,7 +25,7 @@ export async function deleteOrphanPhotos({ services, store, database }: Runtime)
   const storedIds = getRecordPhotoIds(database.getStoredState().records);
   const resolvedIds = new Set(releasedIds.filter((id) => currentIds.has(id)));
   const deletePhoto = async (id: string): Promise<void> => {
-    for (const variant of PHOTO_VARIANTS) await services.photoStore.deleteFile(getPhotoFileName(id, variant));
+    for (const fileName of getPhotoFileNames(id)) await services.photoStore.deleteFile(fileName);
     resolvedIds.add(id);
   };
   await Promise.allSettled(releasedIds.filter((id) => !currentIds.has(id) && !storedIds.has(id)).map(deletePhoto));

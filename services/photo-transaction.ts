@@ -6,7 +6,7 @@ import { forceSaveState } from "./persistence";
 import type { Runtime } from "./runtime";
 
 export type TransactionOutcome<Reason> =
-  | { readonly status: "committed"; readonly diff: Diff }
+  | { readonly status: "committed"; readonly diff: Diff; readonly onRollback?: () => void }
   | { readonly status: "aborted"; readonly reason: Reason };
 
 const STORAGE_FULL = { status: "aborted", reason: "storageFull" } as const;
@@ -34,17 +34,17 @@ export async function runPhotoTransaction<Reason>(
   const { store } = runtime;
   store.setState(({ orphanPhotoIds, pendingPhotoIds }) => ({
     orphanPhotoIds: [...new Set([...orphanPhotoIds, ...photoIds])],
-    pendingPhotoIds: [...pendingPhotoIds, ...photoIds],
+    pendingPhotoIds: [...pendingPhotoIds, photoIds],
   }));
   try {
     if (!(await forceSaveState(runtime))) return STORAGE_FULL;
     const outcome = await writeAndCommit();
     if (outcome.status === "aborted" || (await forceSaveState(runtime))) return outcome;
     rollBackEdit(runtime, outcome.diff);
+    outcome.onRollback?.();
     return STORAGE_FULL;
   } finally {
-    const ownIds = new Set(photoIds);
-    store.setState(({ pendingPhotoIds }) => ({ pendingPhotoIds: pendingPhotoIds.filter((id) => !ownIds.has(id)) }));
+    store.setState(({ pendingPhotoIds }) => ({ pendingPhotoIds: pendingPhotoIds.filter((ids) => ids !== photoIds) }));
     await forceSaveState(runtime);
   }
 }

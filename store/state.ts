@@ -5,6 +5,8 @@ import type { BoardItem, DailyPick, Entitlement, Settings } from "@/utils/record
 import { EMPTY_RECORDS, type Records } from "@/utils/records/tables";
 import type { UndoStack } from "@/utils/records/undo";
 
+import type { BackupJob } from "./backup-job";
+
 export interface PersistentState {
   readonly records: Records;
   readonly settings: Settings;
@@ -41,8 +43,8 @@ interface SessionState {
   readonly loadStatus: "loading" | "ready" | "damaged";
   readonly loadFailure: LoadFailure | null;
   readonly hasSaveFailed: boolean;
-  /** Orphans whose files a running transaction is writing. Cleanup skips them. */
-  readonly pendingPhotoIds: readonly string[];
+  /** The orphans whose files are being written, one list per running transaction. Cleanup skips them. */
+  readonly pendingPhotoIds: readonly (readonly string[])[];
   /** Updated on each minute, on return to the foreground and on a change of zone. */
   readonly now: ZonedTime;
   readonly undoStacks: ReadonlyMap<string, UndoStack>;
@@ -57,6 +59,7 @@ interface SessionState {
   readonly publishRequestCount: number;
   /** The call to the app store that is in flight. It outlives the Premium sheet, so a purchase cannot start twice. */
   readonly pendingBillingCall: "purchase" | "restore" | null;
+  readonly backupJob: BackupJob | null;
   readonly banner: Banner | null;
   readonly confirmation: Confirmation | null;
 }
@@ -105,6 +108,7 @@ export function createAppStore(now: ZonedTime): AppStore {
     reminderPermission: "undetermined",
     publishRequestCount: 0,
     pendingBillingCall: null,
+    backupJob: null,
     banner: null,
     confirmation: null,
   }));

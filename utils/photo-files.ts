@@ -21,3 +21,7 @@ export function getVariantSize({ width, height }: Size, variant: PhotoVariant): 
   const scale = Math.min(1, MAX_PHOTO_EDGE_PX[variant] / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
+
+export function getPhotoFileNames(photoId: string): string[] {
+  return PHOTO_VARIANTS.map((variant) => getPhotoFileName(photoId, variant));
+}

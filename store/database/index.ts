@@ -14,12 +14,20 @@ interface LoadResult {
 export interface Database {
   /** Never rejects and never writes. */
   load(): Promise<LoadResult>;
-  /** Stores `state` atomically. Rejects unless `load` has listed the stored keys. Calls must not overlap. */
+  /** Stores `state` atomically. Rejects if storage holds data that `load` has not seen. Calls must not overlap. */
   save(state: PersistentState): Promise<void>;
   /** Returns the state that a relaunch would load. */
   getStoredState(): PersistentState;
   /** Returns the raw text of the values that failed validation, by key. */
   readQuarantinedValues(): Promise<Record<string, string>>;
+}
+
+async function createEmptyStorageWriter(storage: KeyValueStorage): Promise<StateWriter> {
+  const result = await runWithReadTimeout(storage, readSnapshot);
+  if (typeof result === "string" || result.allKeys.length > 0) {
+    throw new Error("Database.save requires a successful load unless storage is empty");
+  }
+  return createStateWriter(storage, result);
 }
 
 export function createDatabase(storage: KeyValueStorage): Database {
@@ -39,7 +47,7 @@ export function createDatabase(storage: KeyValueStorage): Database {
     },
 
     async save(state) {
-      if (writeState === null) throw new Error("Database.save requires a load that found a supported format");
+      writeState ??= await createEmptyStorageWriter(storage);
       await writeState(state);
       storedState = state;
     },

@@ -24,7 +24,7 @@ export interface Snapshot {
   readonly isDamaged: boolean;
 }
 
-export type ReadResult = Snapshot | "unavailable" | "newerVersion";
+type ReadResult = Snapshot | "unavailable" | "newerVersion";
 
 /** Both calls resolve with null when they fail or time out. */
 interface BoundedReader {

@@ -1,6 +1,6 @@
-import { type Change, createDiff, deleteRow, type Diff, insertRow, updateRow } from "./diff";
+import { applyDiff, type Change, createDiff, deleteRow, insertRow, updateRow } from "./diff";
 import { findPhotoItem } from "./queries";
-import type { BoardItem, Notebook } from "./schema";
+import type { Notebook } from "./schema";
 import type { Records } from "./tables";
 
 const RECOVERED_NOTEBOOK_TITLE = "Recovered";
@@ -17,12 +17,12 @@ function buildMissingNotebooks({ notebooks, items }: Records): Change<Notebook>[
 }
 
 /**
- * Returns the edit that makes every reference valid. It deletes only rows with no content of their own: a card whose
+ * Makes every reference valid. It deletes only rows with no content of their own: a card whose
  * affirmation is missing, and the active copy of an item that is also in the album.
  */
-export function buildRepairEdit(records: Records): Diff {
+export function repairReferences(records: Records): Records {
   const { notebooks, items, affirmations, fulfillments } = records;
-  return createDiff({
+  const diff = createDiff({
     notebooks: buildMissingNotebooks(records),
     items: [...items.values()]
       .filter((item) => fulfillments.has(item.id) || (item.kind === "card" && !affirmations.has(item.affirmationId)))
@@ -34,4 +34,5 @@ export function buildRepairEdit(records: Records): Diff {
       .filter(({ item }) => item.notebookId !== null && !notebooks.has(item.notebookId))
       .map((row) => updateRow(row, { item: { ...row.item, notebookId: null } })),
   });
+  return applyDiff(records, diff);
 }
