@@ -11,7 +11,10 @@ export const PHOTO_QUALITY = 0.85;
 
 export const MAX_SOURCE_PHOTO_BYTES = 100 * 1000 * 1000;
 
-/** Records hold photo ids and never paths, because the iOS container path changes with each update. */
+/**
+ * Records hold photo ids and never paths, because the iOS container path changes with each update. The name does not
+ * depend on the encoding: phones store a source that may be transparent as PNG, and decoders go by the file's signature.
+ */
 export function getPhotoFileName(photoId: string, variant: PhotoVariant): string {
   return variant === "full" ? `${photoId}.jpg` : `${photoId}.thumbnail.jpg`;
 }

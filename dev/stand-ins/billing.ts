@@ -1,4 +1,5 @@
 import type { Billing, Clock, StorePlan } from "@/services/types";
+import { DAY_MS } from "@/utils/date";
 import type { Entitlement, PlanKind } from "@/utils/records/schema";
 
 import type { Switches, SwitchStore } from "../switches";
@@ -6,7 +7,6 @@ import { createEmitter } from "./emitter";
 import { sleep } from "./sleep";
 
 const SLOW_RESPONSE_MS = 3000;
-const DAY_MS = 86_400_000;
 
 const PLANS: readonly StorePlan[] = [
   { id: "premium.monthly", plan: "monthly", price: "£2.49" },

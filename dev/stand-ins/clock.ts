@@ -1,10 +1,10 @@
 import type { Clock } from "@/services/types";
+import { MINUTE_MS } from "@/utils/date";
 
 import type { SwitchStore } from "../switches";
 import { createEmitter } from "./emitter";
 
 const POLL_INTERVAL_MS = 500;
-const MINUTE_MS = 60_000;
 
 /** The browser's clock plus the switches' offset and zone. It polls, because no event reports a jump of `Date.now()`. */
 export function createOffsetClock(switches: SwitchStore): Clock {
