@@ -11,7 +11,7 @@ import path from "node:path";
 import sharp, { type Sharp } from "sharp";
 
 const ART_DIRECTORY = path.join(__dirname, "..", "assets", "art");
-/** Sets that are textures already, and are rendered without the gouache treatment. */
+/** Sparse texture overlays: they get no gouache treatment, and lossless encoding makes them smaller. */
 const UNTREATED_SETS = new Set(["papers"]);
 
 const SVG_DENSITY_DPI = 72;
@@ -19,7 +19,7 @@ const SVG_DENSITY_DPI = 72;
 const SUPERSAMPLING_FACTOR = 2;
 const CHANNEL_COUNT = 4;
 const COLOR_CHANNEL_COUNT = 3;
-const WEBP_OPTIONS = { quality: 80, alphaQuality: 100, effort: 5, smartSubsample: true };
+const GOUACHE_WEBP_OPTIONS = { quality: 80, alphaQuality: 100, effort: 5, smartSubsample: true };
 
 type Size = { width: number; height: number };
 type NoiseOctave = { wavelengthPx: number; amplitude: number };
@@ -103,8 +103,10 @@ async function renderSet(setName: string): Promise<void> {
   for (const fileName of svgFileNames) {
     const svgPath = path.join(setDirectory, fileName);
     const outputPath = svgPath.replace(/\.svg$/, ".webp");
-    const image = UNTREATED_SETS.has(setName) ? sharp(svgPath) : await renderGouache(svgPath);
-    const { size } = await image.webp(WEBP_OPTIONS).toFile(outputPath);
+    const image = UNTREATED_SETS.has(setName)
+      ? sharp(svgPath).webp({ lossless: true })
+      : (await renderGouache(svgPath)).webp(GOUACHE_WEBP_OPTIONS);
+    const { size } = await image.toFile(outputPath);
     console.log(`${path.relative(ART_DIRECTORY, outputPath)}: ${Math.round(size / 1000)} KB`);
   }
 }
