@@ -1,0 +1,11 @@
+/** @type {import("@bacons/apple-targets/app.plugin").ConfigFunction} */
+module.exports = (config) => ({
+  type: "watch",
+  name: "MoonpressWatch",
+  displayName: config.name,
+  bundleIdentifier: ".watchkitapp",
+  deploymentTarget: "10.0",
+  icon: `../../${config.icon}`,
+  frameworks: ["SwiftUI", "WatchConnectivity", "WidgetKit"],
+  entitlements: { ...config.ios.entitlements },
+});
