@@ -1,39 +1,52 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
+import * as v from "valibot";
 
 import { MOON_PHASES } from "@/data/moon-phases";
 import { getMoonGlyph } from "@/utils/almanac/moon";
+import { getElement } from "@/utils/array";
 import type { ForecastDay } from "@/utils/daily/forecast";
-import { resolveLocalTime } from "@/utils/date";
+import { addDays, resolveLocalTime } from "@/utils/date";
 import { getPhotoFileName } from "@/utils/photo-files";
 import { findPhotoItem } from "@/utils/records/queries";
 import type { Hemisphere } from "@/utils/records/schema";
 import type { Records } from "@/utils/records/tables";
 
 export const WIDGET_DAY_COUNT = 90;
+
+/** targets/_shared/WatchTimeline.swift accepts the same version. */
+const PAYLOAD_VERSION = 1;
 const MAX_LOCK_SCREEN_CHARACTERS = 72;
 
-/** What the widgets and the watch draw. It holds no null, which property lists cannot store. */
-export interface WidgetContent {
-  readonly text: string;
-  readonly lockScreenText: string;
-  readonly moonGlyph: string;
-  readonly moonName: string;
-  readonly photoFileName: string;
-}
+const EMPTY_INVITATION = "Write your first line in Moonpress";
+const EXPIRED_INVITATION = "Open Moonpress for today’s line";
 
-export interface WidgetEntry {
-  readonly date: string;
+/** An absent value is an empty string, because iOS stores the content in a property list, which has no null. */
+const contentSchema = v.object({
+  text: v.string(),
+  /** For surfaces that others can see: one shortened line, or the moon's name when the text is hidden. */
+  lockScreenText: v.string(),
+  moonGlyph: v.string(),
+  moonName: v.string(),
+  photoFileName: v.string(),
+});
+
+const payloadSchema = v.object({
+  version: v.literal(PAYLOAD_VERSION),
+  /** Consecutive local dates. `startsAtMs` is the date's first instant. */
+  entries: v.array(v.object({ date: v.string(), startsAtMs: v.number(), content: contentSchema })),
+  endsAtMs: v.number(),
+});
+
+export type WidgetContent = Readonly<v.InferOutput<typeof contentSchema>>;
+export type WidgetPayload = Readonly<v.InferOutput<typeof payloadSchema>>;
+
+interface TimelineEntry {
   readonly startsAtMs: number;
   readonly content: WidgetContent;
 }
 
-export interface WidgetPayload {
-  readonly version: 1;
-  readonly entries: readonly WidgetEntry[];
-  readonly fallback: WidgetContent;
-}
-
 interface WidgetPayloadInput {
+  /** Starts today, and holds at least one day. */
   readonly forecast: readonly ForecastDay[];
   readonly records: Records;
   readonly hideText: boolean;
@@ -41,9 +54,7 @@ interface WidgetPayloadInput {
   readonly timeZone: string;
 }
 
-const EMPTY_INVITATION = "Write your first line in Moonpress";
-const EXPIRED_INVITATION = "Open Moonpress for today's line";
-const FALLBACK_CONTENT: WidgetContent = {
+const EXPIRED_CONTENT: WidgetContent = {
   text: EXPIRED_INVITATION,
   lockScreenText: EXPIRED_INVITATION,
   moonGlyph: "",
@@ -51,41 +62,54 @@ const FALLBACK_CONTENT: WidgetContent = {
   photoFileName: "",
 };
 
-function shortenText(text: string): string {
-  const characters = [...splitGraphemes(text.replace(/\s+/g, " "))];
+function truncateForLockScreen(text: string): string {
+  const characters = [...splitGraphemes(text.replaceAll(/\s+/g, " "))];
   if (characters.length <= MAX_LOCK_SCREEN_CHARACTERS) return characters.join("");
-  return `${characters
-    .slice(0, MAX_LOCK_SCREEN_CHARACTERS - 1)
-    .join("")
-    .trimEnd()}…`;
+  const prefix = characters.slice(0, MAX_LOCK_SCREEN_CHARACTERS - 1).join("");
+  return `${prefix.trimEnd()}…`;
 }
 
-export function buildWidgetPayload({
-  forecast,
-  records,
-  hideText,
-  hemisphere,
-  timeZone,
-}: WidgetPayloadInput): WidgetPayload {
-  const entries = forecast.slice(0, WIDGET_DAY_COUNT).map(({ date, morning, moon }) => {
-    const text = morning?.text ?? EMPTY_INVITATION;
-    const moonName = MOON_PHASES[moon.phaseId].name;
-    const photo = findPhotoItem(records, morning?.photoItemId ?? null);
-    return {
-      date,
-      startsAtMs: resolveLocalTime(date, "00:00", timeZone).epochMs,
-      content: {
-        text,
-        lockScreenText: hideText && morning !== null ? moonName : shortenText(text),
-        moonGlyph: getMoonGlyph(moon.phaseId, hemisphere),
-        moonName,
-        photoFileName: photo === undefined ? "" : getPhotoFileName(photo.assetRef, "thumbnail"),
-      },
-    };
-  });
-  return { version: 1, entries, fallback: FALLBACK_CONTENT };
+function buildContent(
+  { morning, moon }: ForecastDay,
+  { records, hideText, hemisphere }: WidgetPayloadInput,
+): WidgetContent {
+  const text = morning?.text ?? EMPTY_INVITATION;
+  const moonName = MOON_PHASES[moon.phaseId].name;
+  const photo = findPhotoItem(records, morning?.photoItemId ?? null);
+  return {
+    text,
+    lockScreenText: hideText && morning !== null ? moonName : truncateForLockScreen(text),
+    moonGlyph: getMoonGlyph(moon.phaseId, hemisphere),
+    moonName,
+    photoFileName: photo === undefined ? "" : getPhotoFileName(photo.assetRef, "thumbnail"),
+  };
 }
 
+function getDayStartMs(date: string, timeZone: string): number {
+  return resolveLocalTime(date, "00:00", timeZone).epochMs;
+}
+
+export function buildWidgetPayload(input: WidgetPayloadInput): WidgetPayload {
+  const entries = input.forecast.slice(0, WIDGET_DAY_COUNT).map((day) => ({
+    date: day.date,
+    startsAtMs: getDayStartMs(day.date, input.timeZone),
+    content: buildContent(day, input),
+  }));
+  const lastDate = getElement(entries, entries.length - 1).date;
+  return { version: PAYLOAD_VERSION, entries, endsAtMs: getDayStartMs(addDays(lastDate, 1), input.timeZone) };
+}
+
+/** Returns null for a value that another version of the app stored. */
+export function parseWidgetPayload(value: unknown): WidgetPayload | null {
+  return v.is(payloadSchema, value) ? value : null;
+}
+
+/** Returns an invitation with no moon when `payload` does not cover the local date `date`. */
 export function selectWidgetContent(payload: WidgetPayload | null, date: string): WidgetContent {
-  return payload?.entries.find((entry) => entry.date === date)?.content ?? FALLBACK_CONTENT;
+  return payload?.entries.find((entry) => entry.date === date)?.content ?? EXPIRED_CONTENT;
+}
+
+/** For WidgetKit, which shows each entry until the next one starts and the last one indefinitely. */
+export function buildTimeline(payload: WidgetPayload): TimelineEntry[] {
+  return [...payload.entries, { startsAtMs: payload.endsAtMs, content: EXPIRED_CONTENT }];
 }
