@@ -1,5 +1,6 @@
-import { toast } from "burnt";
+import { requireOptionalNativeModule } from "expo";
 import * as Haptics from "expo-haptics";
+import { Platform } from "react-native";
 
 import type { Feedback, HapticEvent } from "@/services/types";
 
@@ -12,11 +13,16 @@ const HAPTIC_EFFECTS: Record<HapticEvent, () => Promise<void>> = {
   fulfill: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
 };
 
+/** burnt has a native module on iOS only, and throws on import when that module is absent. */
+function loadBurnt(): typeof import("burnt") | null {
+  return Platform.OS !== "ios" || requireOptionalNativeModule("Burnt") ? require("burnt") : null;
+}
+
 export const deviceFeedback: Feedback = {
   playHaptic(event) {
     HAPTIC_EFFECTS[event]().catch((error: unknown) => console.warn(`playHaptic(${event}) failed`, error));
   },
   showToast(message) {
-    toast({ title: message, preset: "none", duration: TOAST_DURATION_SECONDS });
+    loadBurnt()?.toast({ title: message, preset: "none", duration: TOAST_DURATION_SECONDS });
   },
 };
