@@ -1,7 +1,7 @@
 /** Caches the results of a pure function by its arguments. Nothing is evicted, so the set of arguments must be small. */
 export function memoize<
   Arguments extends readonly (string | number | boolean | null)[],
-  Result extends object | number,
+  Result extends object | number | string,
 >(compute: (...args: Arguments) => Result): (...args: Arguments) => Result {
   const results = new Map<string, Result>();
   return (...args) => {

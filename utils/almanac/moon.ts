@@ -1,9 +1,9 @@
-import { SearchMoonPhase } from "astronomy-engine";
+import { MoonPhase } from "astronomy-engine";
 
 import { MOON_PHASES, type MoonPhaseId } from "@/data/moon-phases";
 import { getElement } from "@/utils/array";
 import { clamp } from "@/utils/board/geometry";
-import { DAY_MS, getZonedTime, type LocalDate, resolveLocalTime } from "@/utils/date";
+import { addDays, DAY_MS, getZonedTime, type LocalDate, resolveLocalTime } from "@/utils/date";
 import { memoize } from "@/utils/memoize";
 import type { Hemisphere } from "@/utils/records/schema";
 
@@ -29,29 +29,30 @@ const QUARTERS: readonly { principalPhaseId: MoonPhaseId; intermediatePhaseId: M
   { principalPhaseId: "lastQuarter", intermediatePhaseId: "waningCrescent" },
 ];
 const QUARTER_DAYS = SYNODIC_MONTH_DAYS / QUARTERS.length;
-const QUARTER_DEGREES = 90;
-/** A true phase is within one day of its mean instant. */
-const SEARCH_RADIUS_DAYS = 2;
+const CYCLE_DEGREES = 360;
 
 /** A quarter number counts quarters from the reference new moon. Returns its index in `QUARTERS`. */
 function getQuarterIndex(quarterNumber: number): number {
   return quarterNumber - Math.floor(quarterNumber / QUARTERS.length) * QUARTERS.length;
 }
 
-const getTrueQuarterMs = memoize((quarterNumber: number) => {
-  const searchStart = new Date(REFERENCE_NEW_MOON_MS + (quarterNumber * QUARTER_DAYS - SEARCH_RADIUS_DAYS) * DAY_MS);
-  const instant = SearchMoonPhase(
-    getQuarterIndex(quarterNumber) * QUARTER_DEGREES,
-    searchStart,
-    2 * SEARCH_RADIUS_DAYS,
-  );
-  if (instant === null) throw new RangeError(`SearchMoonPhase found no instant for quarterNumber ${quarterNumber}`);
-  return instant.date.getTime();
-});
-
-function getTrueQuarterDate(quarterNumber: number, timeZone: string): LocalDate {
-  return getZonedTime(getTrueQuarterMs(quarterNumber), timeZone).date;
+/** Returns the fraction of a cycle, from -0.5 to 0.5, by which the true moon at `epochMs` is past the quarter's start. */
+function getPhaseOffset(epochMs: number, quarterNumber: number): number {
+  const cycles = MoonPhase(new Date(epochMs)) / CYCLE_DEGREES - quarterNumber / QUARTERS.length;
+  return cycles - Math.round(cycles);
 }
+
+/**
+ * Returns the local date of the true instant at which the quarter starts. One evaluation estimates the instant to a
+ * few hours, and a second decides its side of the nearest midnight. `SearchMoonPhase` takes several times as many.
+ */
+const getTrueQuarterDate = memoize((quarterNumber: number, timeZone: string): LocalDate => {
+  const meanMs = REFERENCE_NEW_MOON_MS + quarterNumber * QUARTER_DAYS * DAY_MS;
+  const estimateMs = meanMs - getPhaseOffset(meanMs, quarterNumber) * SYNODIC_MONTH_DAYS * DAY_MS;
+  const laterDate = getZonedTime(estimateMs + DAY_MS / 2, timeZone).date;
+  const midnight = resolveLocalTime(laterDate, "00:00", timeZone);
+  return getPhaseOffset(midnight.epochMs, quarterNumber) > 0 ? addDays(laterDate, -1) : laterDate;
+});
 
 function getDaysSinceReference(date: LocalDate, timeZone: string): number {
   return (resolveLocalTime(date, "12:00", timeZone).epochMs - REFERENCE_NEW_MOON_MS) / DAY_MS;
