@@ -87,7 +87,7 @@ function createTaskTrigger({ store }: Runtime, name: string, task: () => Promise
   return () => void enqueue(runTask);
 }
 
-/** Keeps reminders and widgets equal to the forecast. Call it before the state is loaded. */
+/** Keeps reminders and widgets equal to the forecast. */
 export function startPublishing(runtime: Runtime): Unsubscribe {
   const syncReminders = createReminderSync(runtime.services.reminders);
   const triggerReminders = createTaskTrigger(runtime, "publishReminders", () =>
@@ -107,10 +107,15 @@ export function startPublishing(runtime: Runtime): Unsubscribe {
     triggerWidgets();
   }
 
+  function scheduleFirstPublish(): void {
+    launchTimer = setTimeout(publishAll, LAUNCH_DELAY_MS);
+  }
+
+  if (runtime.store.getState().loadStatus === "ready") scheduleFirstPublish();
   const unsubscribe = runtime.store.subscribe((state, previous) => {
     if (state.loadStatus !== "ready") return;
     if (previous.loadStatus !== "ready") {
-      launchTimer = setTimeout(publishAll, LAUNCH_DELAY_MS);
+      scheduleFirstPublish();
       return;
     }
     if (state.records.affirmations !== previous.records.affirmations) {
