@@ -8,6 +8,7 @@ import { getUniwindTheme, useThemeColor, useThemeMode } from "@/hooks/use-theme"
 import { useLocale } from "@/hooks/use-today";
 import type { TimePickerProps } from "@/services/types";
 import { getZonedTime, toUtcDate } from "@/utils/date";
+import { formatTime } from "@/utils/date-format";
 
 /** The pickers exchange instants. In UTC, no offset transition or cached zone can shift the time. */
 const PICKER_TIME_ZONE = "UTC";
