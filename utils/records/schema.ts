@@ -10,16 +10,24 @@ function createTextSchema(maxLength: number): v.GenericSchema<string> {
   );
 }
 
+// Launch validates every row, and without a JIT one predicate runs several times faster than the equivalent pipe.
 function createRangeSchema(min: number, max: number): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+  return v.custom((value) => typeof value === "number" && value >= min && value <= max);
+}
+
+function createPatternSchema(pattern: RegExp): v.GenericSchema<string> {
+  return v.custom((value) => typeof value === "string" && pattern.test(value));
 }
 
 /** Ids become storage keys and file names, so they hold no separators. */
-export const idSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][A-Za-z0-9-]{0,63}$/));
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
-const localDateSchema = v.pipe(v.string(), v.isoDate());
-const localTimeSchema = v.pipe(v.string(), v.isoTime());
-const integerSchema = v.pipe(v.number(), v.safeInteger());
+export const idSchema = createPatternSchema(/^[A-Za-z0-9][A-Za-z0-9-]{0,63}$/);
+/** ISO 8601 allows offsets such as "+01" that `Date.parse` rejects. */
+const timestampSchema = v.custom<string>(
+  (value) => typeof value === "string" && v.ISO_TIMESTAMP_REGEX.test(value) && !Number.isNaN(Date.parse(value)),
+);
+const localDateSchema = createPatternSchema(v.ISO_DATE_REGEX);
+const localTimeSchema = createPatternSchema(v.ISO_TIME_REGEX);
+const integerSchema = v.custom<number>(Number.isSafeInteger);
 const backgroundKindSchema = v.picklist(["grid", "kraft", "plain"]);
 
 export const notebookSchema = v.object({
@@ -43,7 +51,7 @@ const itemFields = {
   /** The size at scale 1, in page units. */
   width: createRangeSchema(1, PAGE_HEIGHT),
   height: createRangeSchema(1, PAGE_HEIGHT),
-  rotation: v.pipe(v.number(), v.finite()),
+  rotation: v.custom<number>(Number.isFinite),
   scale: createRangeSchema(MIN_SCALE, MAX_SCALE),
   z: integerSchema,
   state: v.literal("active"),
