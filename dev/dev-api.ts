@@ -1,10 +1,15 @@
+import { saveState } from "@/services/persistence";
 import type { PersistentState } from "@/store/state";
 import type { RowByTable, TableName } from "@/utils/records/tables";
 import type { WidgetPayload } from "@/utils/widgets/payload";
 
+import type { LibraryOptions } from "./sample-data/generate-records";
 import type { BrowserRuntime } from "./services";
 import type { RecordedReminder } from "./stand-ins/reminders";
+import { migrateToIndexedDb } from "./stand-ins/storage";
 import type { Switches } from "./switches";
+
+const MAX_ASYNC_STORAGE_FULFILLMENT_COUNT = 3000;
 
 /** `window.moonpress`. Arguments and results are serializable, so they cross Playwright's `page.evaluate`. */
 interface DevApi {
@@ -16,6 +21,10 @@ interface DevApi {
   setSwitches(switches: Partial<Switches>): void;
   /** Sets both the store account and the cached entitlement. */
   setPremium(isPremium: boolean): Promise<void>;
+  /** Grants Premium and adds the hand-arranged sample. Its notebook ids are sample-grid, sample-kraft and sample-plain. */
+  loadSample(): Promise<void>;
+  /** Grants Premium and adds a generated library. One that outgrows AsyncStorage moves the records to IndexedDB. */
+  loadLibrary(options?: LibraryOptions): Promise<void>;
   getRecords(): { [Table in TableName]: RowByTable[Table][] };
   getSettings(): PersistentState["settings"];
   getScheduledReminders(): readonly RecordedReminder[];
@@ -56,6 +65,20 @@ export function createDevApi(runtime: BrowserRuntime): DevApi {
     setClock: (time) => services.switches.setState({ clockOffsetMs: new Date(time).getTime() - Date.now() }),
     setSwitches: (switches) => services.switches.setState(switches),
     setPremium,
+    async loadSample() {
+      const { loadSampleLibrary } = await import("./sample-data/load-library");
+      await setPremium(true);
+      await loadSampleLibrary(runtime);
+    },
+    async loadLibrary(options = {}) {
+      const { loadGeneratedLibrary } = await import("./sample-data/load-library");
+      await setPremium(true);
+      if ((options.fulfillmentCount ?? 0) > MAX_ASYNC_STORAGE_FULFILLMENT_COUNT) {
+        await saveState(runtime);
+        await migrateToIndexedDb(services.switches);
+      }
+      await loadGeneratedLibrary(runtime, options);
+    },
     getRecords() {
       const { notebooks, items, affirmations, fulfillments } = store.getState().records;
       return {

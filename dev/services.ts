@@ -1,5 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-
 import { deviceFeedback } from "@/device/feedback";
 import type { Runtime } from "@/services/runtime";
 import type { Services } from "@/services/types";
@@ -9,10 +7,10 @@ import { createLocalBilling, type LocalBilling } from "./stand-ins/billing";
 import { createOffsetClock } from "./stand-ins/clock";
 import { addPhotoPickerFaults, addPhotoStoreFaults, addStorageFaults } from "./stand-ins/faults";
 import { browserFileSharing } from "./stand-ins/file-sharing";
-import { createIndexedDbStorage } from "./stand-ins/indexed-db-storage";
 import { browserPhotoPicker } from "./stand-ins/photo-picker";
 import { createBrowserPhotoStore } from "./stand-ins/photo-store";
 import { createRecordingReminders, type RecordingReminders } from "./stand-ins/reminders";
+import { createBrowserStorage } from "./stand-ins/storage";
 import { type BrowserSystem, createBrowserSystem } from "./stand-ins/system";
 import { BrowserTimePicker } from "./stand-ins/time-picker";
 import { createRecordingWidgets, type RecordingWidgets } from "./stand-ins/widgets";
@@ -38,11 +36,10 @@ function isOnline(): boolean {
 export function createBrowserServices(): BrowserServices {
   const switches = createPersistedSwitchStore(localStorage);
   const clock = createOffsetClock(switches);
-  const storage = switches.getState().storageBackend === "indexedDb" ? createIndexedDbStorage() : AsyncStorage;
   return {
     switches,
     clock,
-    storage: addStorageFaults(storage, switches),
+    storage: addStorageFaults(createBrowserStorage(switches), switches),
     createId: () => crypto.randomUUID(),
     random: Math.random,
     photoPicker: addPhotoPickerFaults(browserPhotoPicker, switches),

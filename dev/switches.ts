@@ -26,7 +26,7 @@ export interface Switches {
   readonly isStorageDamaged: boolean;
   /** Hides every photo file. The stored files stay intact. */
   readonly arePhotoFilesMissing: boolean;
-  /** Read once at launch. AsyncStorage holds about 5 MB in a browser. */
+  /** Change it through `migrateToIndexedDb`, or before launch. */
   readonly storageBackend: "asyncStorage" | "indexedDb";
 }
 

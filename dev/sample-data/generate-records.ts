@@ -3,6 +3,7 @@ import { NOTE_COLORS, STICKERS, TAPES } from "@/data/decorations";
 import { SEASONAL_FLOWERS } from "@/data/flowers";
 import { createRange, getElement } from "@/utils/array";
 import { PAGE_HEIGHT, PAGE_WIDTH } from "@/utils/board/page";
+import { DECORATION_SIZES, getFramedSize } from "@/utils/board/sizes";
 import { LIMITS } from "@/utils/plan/limits";
 import { createSeededRandom, getRandomBetween, getRandomElement, type RandomSource } from "@/utils/random";
 import { getPhotos } from "@/utils/records/queries";
@@ -17,6 +18,8 @@ export interface LibraryOptions {
   readonly affirmationCount?: number;
   /** The default is 0. */
   readonly fulfillmentCount?: number;
+  /** How many distinct photo ids the fulfillments use. By default each has its own. */
+  readonly albumPhotoCount?: number;
 }
 
 const PHOTOS_PER_PAGE = 10;
@@ -30,8 +33,7 @@ const YEAR_MS = 365.2422 * 86_400_000;
 const SUBJECTS = ["I make time for", "I am ready for", "Each day brings me closer to", "I say yes to"];
 const OBJECTS = ["a home by the sea", "work that I love", "slow, bright mornings", "a long walk in the hills", "rest"];
 
-/** The aspect ratios of generated photos. */
-export const GENERATED_ASPECT_RATIOS = [4 / 3, 3 / 4, 1];
+const ASPECT_RATIOS = [4 / 3, 3 / 4, 1];
 
 function generateText(random: RandomSource): string {
   return `${getRandomElement(random, SUBJECTS)} ${getRandomElement(random, OBJECTS)}.`;
@@ -48,8 +50,7 @@ function generatePhoto(random: RandomSource, id: string, notebookId: string, ind
     page: Math.floor(index / PHOTOS_PER_PAGE) % PAGE_COUNT,
     x: PAGE_WIDTH * (0.3 + 0.4 * (cellIndex % 2)) + getRandomBetween(random, -30, 30),
     y: PAGE_HEIGHT * (0.14 + 0.18 * Math.floor(cellIndex / 2)) + getRandomBetween(random, -15, 15),
-    width: 216,
-    height: 216 / getRandomElement(random, GENERATED_ASPECT_RATIOS),
+    ...getFramedSize(getElement(ASPECT_RATIOS, index % ASPECT_RATIOS.length)),
     rotation: getRandomBetween(random, -0.1, 0.1),
     scale: 1,
     z: index,
@@ -73,12 +74,17 @@ function generateDecoration(random: RandomSource, notebookId: string, index: num
   } as const;
   switch (index % 3) {
     case 0:
-      return { ...fields, width: 150, height: 40, kind: "tape", assetRef: getRandomElement(random, TAPES).id };
+      return { ...fields, ...DECORATION_SIZES.tape, kind: "tape", assetRef: getRandomElement(random, TAPES).id };
     case 1:
-      return { ...fields, width: 100, height: 100, kind: "sticker", assetRef: getRandomElement(random, STICKERS).id };
+      return {
+        ...fields,
+        ...DECORATION_SIZES.sticker,
+        kind: "sticker",
+        assetRef: getRandomElement(random, STICKERS).id,
+      };
     default: {
       const assetRef = getRandomElement(random, NOTE_COLORS).id;
-      return { ...fields, width: 180, height: 180, kind: "note", assetRef, text: generateText(random) };
+      return { ...fields, ...DECORATION_SIZES.note, kind: "note", assetRef, text: generateText(random) };
     }
   }
 }
@@ -114,7 +120,12 @@ function generateAffirmation(random: RandomSource, photos: readonly BoardItem[],
 }
 
 /** The solar term is the mean one, which is within two days of the true one. */
-function generateFulfillment(random: RandomSource, notebooks: readonly Notebook[], index: number): Fulfillment {
+function generateFulfillment(
+  random: RandomSource,
+  notebooks: readonly Notebook[],
+  index: number,
+  photoIndex: number,
+): Fulfillment {
   const id = `fulfilled-${index}`;
   const notebookId = notebooks[index % notebooks.length]?.id ?? null;
   const elapsedYears = random() * ALBUM_SPAN_YEARS;
@@ -128,7 +139,13 @@ function generateFulfillment(random: RandomSource, notebooks: readonly Notebook[
     solarTermIndex,
     flowerId: getElement(SEASONAL_FLOWERS, solarTermIndex).id,
     captions: index % 2 === 0 ? [generateText(random)] : [],
-    item: { ...generatePhoto(random, id, "", index), kind: "photo", state: "fulfilled", notebookId },
+    item: {
+      ...generatePhoto(random, `fulfilled-${photoIndex}`, "", photoIndex),
+      id,
+      kind: "photo",
+      state: "fulfilled",
+      notebookId,
+    },
   };
 }
 
@@ -136,13 +153,14 @@ export function indexById<Row extends { readonly id: string }>(rows: readonly Ro
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-/** Generates a valid library that depends on `options` alone. Each photo has its own photo id; no file is written. */
+/** Generates a valid library that depends on `options` alone. It writes no photo file. */
 export function generateRecords(options: LibraryOptions = {}): Records {
   const {
     seed = 1,
     notebookCount = LIMITS.notebooks.premium,
     affirmationCount = LIMITS.affirmations.premium,
     fulfillmentCount = 0,
+    albumPhotoCount = fulfillmentCount,
   } = options;
   const random = createSeededRandom(seed);
   const notebooks = createRange(notebookCount).map(generateNotebook);
@@ -153,7 +171,9 @@ export function generateRecords(options: LibraryOptions = {}): Records {
     items: indexById(items),
     affirmations: indexById(createRange(affirmationCount).map((index) => generateAffirmation(random, photos, index))),
     fulfillments: indexById(
-      createRange(fulfillmentCount).map((index) => generateFulfillment(random, notebooks, index)),
+      createRange(fulfillmentCount).map((index) =>
+        generateFulfillment(random, notebooks, index, index % albumPhotoCount),
+      ),
     ),
   };
 }

@@ -10,8 +10,8 @@ const SLOW_RESPONSE_MS = 15_000;
 
 function PlaceholderAd(): ReactNode {
   return (
-    <View className="mx-4 my-1.5 min-h-10 items-center justify-center self-stretch rounded-xl border border-dashed border-hairline">
-      <Text className="text-[13px] tracking-widest text-muted">Advertisement</Text>
+    <View className="mx-4 my-1.5 min-h-10 items-center justify-center self-stretch rounded-xl border border-dashed border-border">
+      <Text className="text-[13px] tracking-widest text-muted-foreground">Advertisement</Text>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { Size } from "@/utils/board/page";
 import { getVariantSize, PHOTO_QUALITY, type PhotoVariant } from "@/utils/photo-files";
 
-interface EncodedPhoto {
+export interface EncodedPhoto {
   readonly sizePx: Size;
   readonly blobs: Record<PhotoVariant, Blob>;
 }
@@ -18,7 +18,7 @@ export function drawOpaqueImage(source: CanvasImageSource, { width, height }: Si
   return canvas;
 }
 
-export function encodeJpeg(canvas: OffscreenCanvas): Promise<Blob> {
+function encodeJpeg(canvas: OffscreenCanvas): Promise<Blob> {
   return canvas.convertToBlob({ type: "image/jpeg", quality: PHOTO_QUALITY });
 }
 
@@ -28,9 +28,8 @@ export async function decodeImage(uri: string): Promise<ImageBitmap> {
   return createImageBitmap(await response.blob());
 }
 
-/** Re-encodes the image at `uri` into every variant. A canvas carries no metadata over. */
-export async function encodePhoto(uri: string): Promise<EncodedPhoto> {
-  const bitmap = await decodeImage(uri);
+/** Encodes `bitmap` into every variant, and closes it. A canvas carries no metadata over. */
+export async function encodePhoto(bitmap: ImageBitmap): Promise<EncodedPhoto> {
   const sizePx = getVariantSize(bitmap, "full");
   const fullCanvas = drawOpaqueImage(bitmap, sizePx);
   bitmap.close();

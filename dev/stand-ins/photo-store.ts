@@ -5,7 +5,7 @@ import { getPhotoFileName, PHOTO_VARIANTS } from "@/utils/photo-files";
 
 import { createEmitter } from "./emitter";
 import { MISSING_FILE_URI } from "./faults";
-import { encodePhoto } from "./photo-encoder";
+import { decodeImage, encodePhoto } from "./photo-encoder";
 
 /** Keeps photo files as blobs in IndexedDB, and serves them through object URLs. */
 export function createBrowserPhotoStore(): PhotoStore {
@@ -46,7 +46,9 @@ export function createBrowserPhotoStore(): PhotoStore {
   return {
     subscribe,
     async importPhoto(photo, photoId) {
-      const encoded = await encodePhoto(photo.uri).catch(() => null);
+      const encoded = await decodeImage(photo.uri)
+        .then(encodePhoto)
+        .catch(() => null);
       if (encoded === null) return { status: "unreadable" };
       try {
         await writeBlobs(PHOTO_VARIANTS.map((variant) => [getPhotoFileName(photoId, variant), encoded.blobs[variant]]));

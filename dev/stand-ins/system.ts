@@ -1,5 +1,4 @@
 import { Asset } from "expo-asset";
-import { getCalendars, getLocales } from "expo-localization";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import catIcon from "@/assets/icons/cat.png";
@@ -21,6 +20,8 @@ export function getAppIconUri(guideId: GuideId): string {
 
 /** The favicon replaces the app icon. */
 export function createBrowserSystem(feedback: Feedback): BrowserSystem {
+  const { baseName, region = null } = new Intl.Locale(Intl.DateTimeFormat().resolvedOptions().locale);
+  const locale = { languageTag: baseName, regionCode: region, uses24HourClock: null };
   const appIcon = createStore<GuideId>(() => GUIDES[0].id);
   const favicon = Object.assign(document.createElement("link"), {
     rel: "icon",
@@ -30,10 +31,7 @@ export function createBrowserSystem(feedback: Feedback): BrowserSystem {
 
   return {
     appIcon,
-    getLocale() {
-      const [{ languageTag, regionCode }] = getLocales();
-      return { languageTag, regionCode, uses24HourClock: getCalendars()[0].uses24hourClock ?? true };
-    },
+    getLocale: () => locale,
     openSettings: async () => feedback.showToast("On a phone, this opens the system settings."),
     async setAppIcon(guideId) {
       if (guideId === appIcon.getState()) return;

@@ -5,6 +5,10 @@
   font-family: system-ui, sans-serif;
 }
 
+.dark .dev-workbench {
+  color-scheme: dark;
+}
+
 .dev-phone {
   display: flex;
   flex: 1;
@@ -12,17 +16,21 @@
   min-width: 0;
   /* Clips descendants, and makes the frame the containing block of fixed-position ones. */
   contain: strict;
-  background: var(--color-ground);
+  background: var(--color-background);
 }
 
-/* Equal to WIDE_WINDOW_QUERY in workbench.tsx. A tablet keeps the full window in either orientation. */
-@media (min-width: 1040px) and (pointer: fine), (min-width: 1400px) {
+/* Equal to WIDE_WINDOW_QUERY in workbench.tsx. The widest upright tablet is 1032 px. */
+@media (min-width: 1040px) {
   .dev-workbench {
     align-items: center;
     justify-content: center;
     gap: 44px;
     padding: 0 16px 0 44px;
-    background: #ddd5c4;
+    background: var(--color-border);
+  }
+
+  .dark .dev-workbench {
+    background: var(--color-sky-zenith);
   }
 
   .dev-phone {
@@ -52,9 +60,9 @@
 .dev-toast [data-content] {
   padding: 11px 20px;
   border-radius: 22px;
-  background: var(--color-ink);
+  background: var(--color-foreground);
   box-shadow: 0 6px 20px rgb(0 0 0 / 20%);
-  color: var(--color-ground);
+  color: var(--color-background);
   font-size: 15px;
   line-height: 20px;
   text-align: center;
@@ -66,11 +74,11 @@
   z-index: 1000;
   display: flex;
   align-items: flex-start;
-  border: 1px solid var(--color-hairline);
+  border: 1px solid var(--color-border);
   border-radius: 22px;
   background: var(--color-card);
   box-shadow: 0 10px 30px rgb(0 0 0 / 25%);
-  color: var(--color-ink);
+  color: var(--color-foreground);
 }
 
 .dev-reminder-content {
@@ -110,11 +118,11 @@
   height: 44px;
   padding: 0 12px;
   border-radius: 12px;
-  background: var(--color-ground);
-  color: var(--color-ink);
+  background: var(--color-background);
+  color: var(--color-foreground);
   font-size: 17px;
   font-variant-numeric: tabular-nums;
-  outline-color: var(--color-accent);
+  outline-color: var(--color-primary);
 }
 
 .dev-time-picker::-webkit-calendar-picker-indicator {

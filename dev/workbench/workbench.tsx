@@ -1,10 +1,22 @@
 import "./frame.css";
+import "./panel.css";
 
 import { Toaster } from "burnt/web";
-import type { ReactNode } from "react";
+import { lazy, type ReactNode, Suspense, useSyncExternalStore } from "react";
 
 import type { BrowserRuntime } from "../services";
 import { ReminderBanner } from "./reminder-banner";
+
+/** Equal to the media query in frame.css. */
+const WIDE_WINDOW_QUERY = matchMedia("(min-width: 1040px)");
+
+/** A separate chunk, which keeps the panel off the app's cold start. */
+const LazyPanel = lazy(async () => ({ default: (await import("./panel")).Panel }));
+
+function subscribeToWideWindow(listener: () => void): () => void {
+  WIDE_WINDOW_QUERY.addEventListener("change", listener);
+  return () => WIDE_WINDOW_QUERY.removeEventListener("change", listener);
+}
 
 interface WorkbenchProps {
   readonly runtime: BrowserRuntime;
@@ -13,6 +25,7 @@ interface WorkbenchProps {
 
 /** The page around the app. CSS alone turns the full window into a phone frame, so a resize never remounts the app. */
 export function Workbench({ runtime, children }: WorkbenchProps): ReactNode {
+  const isWideWindow = useSyncExternalStore(subscribeToWideWindow, () => WIDE_WINDOW_QUERY.matches);
   return (
     <div className="dev-workbench">
       <div className="dev-phone">
@@ -25,6 +38,11 @@ export function Workbench({ runtime, children }: WorkbenchProps): ReactNode {
         />
         <ReminderBanner runtime={runtime} />
       </div>
+      {isWideWindow && (
+        <Suspense fallback={<div className="dev-panel" />}>
+          <LazyPanel runtime={runtime} />
+        </Suspense>
+      )}
     </div>
   );
 }
