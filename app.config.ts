@@ -75,8 +75,11 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     entitlements: { "com.apple.security.application-groups": [IDENTIFIERS.appGroup] },
-    // The share sheet needs this string for its "Save Image" action.
-    infoPlist: { NSPhotoLibraryAddUsageDescription: "Moonpress adds a wallpaper to your photos when you save one." },
+    infoPlist: {
+      // The share sheet needs this string for its "Save Image" action.
+      NSPhotoLibraryAddUsageDescription: "Moonpress adds a wallpaper to your photos when you save one.",
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [],
