@@ -4,7 +4,7 @@ import { BackupError, rethrowAs } from "@/utils/backup/errors";
 import { resolveLayout } from "@/utils/backup/layout";
 import { type BackupContents, planRestore, type RestorePlan, type RestorePreview } from "@/utils/backup/restore-plan";
 import { readZipEntry } from "@/utils/backup/zip";
-import { readZipDirectory } from "@/utils/backup/zip-directory";
+import { readZipDirectory, type ZipEntry } from "@/utils/backup/zip-directory";
 
 import { type JobContext, runBackupJob } from "./backup-job";
 import { commitUncheckedEdit } from "./commit";
@@ -13,8 +13,8 @@ import { runPhotoTransaction } from "./photo-transaction";
 import type { Runtime } from "./runtime";
 import type { InputFile } from "./types";
 
-async function readContents(file: InputFile): Promise<BackupContents> {
-  const { documentEntry, photoEntries } = resolveLayout(await readZipDirectory(file));
+async function readContents(file: InputFile, entries: readonly ZipEntry[]): Promise<BackupContents> {
+  const { documentEntry, photoEntries } = resolveLayout(entries);
   return { ...parseDocument(await readZipEntry(file, documentEntry), DEFAULT_SETTINGS), photoEntries };
 }
 
@@ -56,10 +56,10 @@ async function applyBackup(runtime: Runtime, job: JobContext, file: InputFile, b
 }
 
 async function verifyAndApply(runtime: Runtime, job: JobContext, file: InputFile): Promise<RestorePreview> {
-  const backup = await readContents(file);
+  const entries = await readZipDirectory(file);
+  const backup = await readContents(file, entries);
   const plan = await createPlan(runtime, backup);
   await assertFreeSpace(runtime, plan);
-  const entries = [...backup.photoEntries.values()];
   await job.processFiles("checking", entries, async (entry) => (await readZipEntry(file, entry)).length);
 
   await job.requestConfirmation(plan.preview);

@@ -14,12 +14,19 @@ async function attemptSave({ store, database }: Runtime): Promise<boolean> {
   }
 }
 
+/** Ignores the caches, whose loss the user would not notice. */
+function hasUnsavedEdits({ store, database }: Runtime): boolean {
+  const { records, settings } = database.getStoredState();
+  return records !== store.getState().records || settings !== store.getState().settings;
+}
+
 /** Like `saveState`, but also while the recovery screen is open, where a restore has to write. */
 export function forceSaveState(runtime: Runtime): Promise<boolean> {
   const { store, saveQueue } = runtime;
   return saveQueue(async () => {
     const isSaved = await attemptSave(runtime);
-    if (store.getState().hasSaveFailed === isSaved) store.setState({ hasSaveFailed: !isSaved });
+    const hasSaveFailed = !isSaved && hasUnsavedEdits(runtime);
+    if (hasSaveFailed !== store.getState().hasSaveFailed) store.setState({ hasSaveFailed });
     // Also after a failure: on a full disk, deleting the files of a rolled-back import frees the space for a retry.
     await deleteOrphanPhotos(runtime);
     return isSaved;

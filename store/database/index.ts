@@ -1,6 +1,9 @@
+import { mergeRecords } from "@/utils/records/merge";
+
 import type { KeyValueStorage } from "../key-value-storage";
 import { EMPTY_PERSISTENT_STATE, type LoadFailure, type PersistentState } from "../state";
-import { readSnapshot, runWithReadTimeout } from "./reader";
+import { runWithReadTimeout } from "./bounded-reader";
+import { readSnapshot } from "./reader";
 import { createStateWriter, type StateWriter } from "./writer";
 
 export { hasPersistentChange } from "./sharded-state";
@@ -43,7 +46,8 @@ export function createDatabase(storage: KeyValueStorage): Database {
       writeState = createStateWriter(storage, result);
       storedState = result.shardedState.getState();
       quarantinedKeys = result.quarantinedKeys;
-      return { state: storedState, failure: result.isDamaged ? "unreadable" : null };
+      const state = { ...storedState, records: mergeRecords(storedState.records, result.recoveredRecords) };
+      return { state, failure: result.isDamaged ? "unreadable" : null };
     },
 
     async save(state) {

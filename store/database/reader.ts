@@ -1,61 +1,33 @@
 import * as v from "valibot";
 
 import { parseJson } from "@/utils/json";
+import type { Records } from "@/utils/records/tables";
 
-import type { KeyValueStorage } from "../key-value-storage";
+import type { BoundedReader } from "./bounded-reader";
 import { groupLatestKeys, parseKeys } from "./keys";
-import { MANIFEST_NAME, manifestSchema, newerManifestSchema } from "./manifest";
+import { MANIFEST_NAME, manifestSchema, newerManifestSchema, type ShardLocation } from "./manifest";
 import { isCacheShard, isKnownShard, ShardedState } from "./sharded-state";
-
-const LOAD_TIMEOUT_MS = 6000;
 
 /** What a load found in storage. */
 export interface Snapshot {
   readonly shardedState: ShardedState;
+  /** The rows of shards that an earlier launch could not read, and this one could. */
+  readonly recoveredRecords: Records;
   /** Every key of the database, including those left by an interrupted save. */
   readonly allKeys: readonly string[];
   readonly highestGeneration: number;
   /** The keys of the shards that read completely, by shard name. */
   readonly keysByShard: ReadonlyMap<string, readonly string[]>;
-  readonly unreadableShards: readonly string[];
-  readonly quarantinedKeys: readonly string[];
-  readonly hasManifest: boolean;
+  readonly quarantinedKeys: string[];
+  readonly retryShards: ShardLocation[];
+  /** False when the next save must write a manifest, even for a change to one shard. */
+  readonly isManifestCurrent: boolean;
   /** True when records or settings may be missing from the state. */
   readonly isDamaged: boolean;
 }
 
-type ReadResult = Snapshot | "unavailable" | "newerVersion";
-
-/** Both calls resolve with null when they fail or time out. */
-interface BoundedReader {
-  getAllKeys(): Promise<readonly string[] | null>;
-  getItem(key: string): Promise<string | null>;
-}
-
-/** Runs `task` with a reader whose calls share one timeout. */
-export async function runWithReadTimeout<Result>(
-  storage: KeyValueStorage,
-  task: (reader: BoundedReader) => Promise<Result>,
-): Promise<Result> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<null>((resolve) => {
-    timer = setTimeout(() => resolve(null), LOAD_TIMEOUT_MS);
-  });
-  const attemptRead = async <Value>(read: () => Promise<Value>): Promise<Value | null> => {
-    try {
-      return await Promise.race([read(), timeout]);
-    } catch {
-      return null;
-    }
-  };
-  try {
-    return await task({
-      getAllKeys: () => attemptRead(() => storage.getAllKeys()),
-      getItem: (key) => attemptRead(() => storage.getItem(key)),
-    });
-  } finally {
-    clearTimeout(timer);
-  }
+interface ShardResult extends ShardLocation {
+  readonly status: "valid" | "partlyValid" | "unreadable";
 }
 
 /** Resolves with undefined when a chunk is unreadable or the text is malformed. */
@@ -64,7 +36,24 @@ async function readJson(reader: BoundedReader, keys: readonly string[]): Promise
   return chunks.includes(null) ? undefined : parseJson(chunks.join(""));
 }
 
-export async function readSnapshot(reader: BoundedReader): Promise<ReadResult> {
+async function readShards(
+  reader: BoundedReader,
+  locations: readonly ShardLocation[],
+): Promise<{ shardedState: ShardedState; shards: ShardResult[] }> {
+  const values = await Promise.all(locations.map(({ keys }) => readJson(reader, keys)));
+  const shardedState = new ShardedState();
+  const shards = locations.map(({ name, keys }, index): ShardResult => {
+    if (values[index] === undefined) return { name, keys, status: "unreadable" };
+    return { name, keys, status: shardedState.loadShard(name, values[index]) ? "valid" : "partlyValid" };
+  });
+  return { shardedState, shards };
+}
+
+function isValidShard({ status }: ShardResult): boolean {
+  return status === "valid";
+}
+
+export async function readSnapshot(reader: BoundedReader): Promise<Snapshot | "unavailable" | "newerVersion"> {
   const storageKeys = await reader.getAllKeys();
   if (storageKeys === null) return "unavailable";
   const parsedKeys = parseKeys(storageKeys);
@@ -75,34 +64,28 @@ export async function readSnapshot(reader: BoundedReader): Promise<ReadResult> {
   const manifest = v.is(manifestSchema, manifestValue) ? manifestValue : null;
 
   // Without a manifest, the highest generation of each shard is the best evidence of the last state.
-  const candidateKeys = manifest?.keys ?? allKeys;
-  const shards = await Promise.all(
-    [...groupLatestKeys(parseKeys(candidateKeys))]
-      .filter(([name]) => isKnownShard(name))
-      .map(async ([name, keys]) => ({ name, keys, value: await readJson(reader, keys) })),
-  );
-
-  const shardedState = new ShardedState();
-  const keysByShard = new Map<string, readonly string[]>();
-  const unreadableShards: string[] = [];
-  for (const { name, keys, value } of shards) {
-    if (shardedState.loadShard(name, value)) keysByShard.set(name, keys);
-    else unreadableShards.push(name);
-  }
-
-  const hasUnknownKeys = shards.flatMap(({ keys }) => keys).length < candidateKeys.length;
+  const listedKeys = manifest?.keys ?? allKeys;
+  const locations = [...groupLatestKeys(parseKeys(listedKeys))]
+    .map(([name, keys]) => ({ name, keys }))
+    .filter(({ name }) => isKnownShard(name));
+  const hasUnknownKeys = locations.flatMap(({ keys }) => keys).length < listedKeys.length;
   const isManifestDamaged = manifest === null ? allKeys.length > 0 : hasUnknownKeys;
-  const readableKeys = new Set([...keysByShard.values()].flat());
-  // After any read failure, an unlisted key may be the only copy of its rows, so none is treated as garbage.
-  const isIntact = manifest !== null && !isManifestDamaged && unreadableShards.length === 0;
+
+  const current = await readShards(reader, locations);
+  const retried = await readShards(reader, manifest?.retryShards ?? []);
+  const allShards = [...current.shards, ...retried.shards];
+  const validKeys = new Set(allShards.filter(isValidShard).flatMap(({ keys }) => keys));
+  const isIntact = manifest !== null && !isManifestDamaged && current.shards.every(isValidShard);
   return {
-    shardedState,
+    shardedState: current.shardedState,
+    recoveredRecords: retried.shardedState.getState().records,
     allKeys,
     highestGeneration: parsedKeys.reduce((max, { generation }) => Math.max(max, generation), 0),
-    keysByShard,
-    unreadableShards,
-    quarantinedKeys: isIntact ? manifest.quarantinedKeys : allKeys.filter((key) => !readableKeys.has(key)),
-    hasManifest: manifest !== null && !isManifestDamaged,
-    isDamaged: isManifestDamaged || !unreadableShards.every(isCacheShard),
+    keysByShard: new Map(current.shards.filter(isValidShard).map(({ name, keys }) => [name, keys])),
+    // After any read failure, an unlisted key may be the only copy of its rows, so none is treated as garbage.
+    quarantinedKeys: (isIntact ? manifest.quarantinedKeys : allKeys).filter((key) => !validKeys.has(key)),
+    retryShards: allShards.filter(({ status }) => status === "unreadable").map(({ name, keys }) => ({ name, keys })),
+    isManifestCurrent: isIntact && retried.shards.every(({ status }) => status === "unreadable"),
+    isDamaged: isManifestDamaged || current.shards.some((shard) => !isValidShard(shard) && !isCacheShard(shard.name)),
   };
 }

@@ -15,13 +15,13 @@ interface SerializedShard {
 export type StateWriter = (state: PersistentState) => Promise<void>;
 
 export function createStateWriter(storage: KeyValueStorage, snapshot: Snapshot): StateWriter {
-  const { shardedState, quarantinedKeys } = snapshot;
+  const { shardedState, quarantinedKeys, retryShards } = snapshot;
   const existingKeys = new Set(snapshot.allKeys);
   /** Survives a failed save, so that the next one writes these shards too. */
   const dirtyShards = new Set(snapshot.unreadableShards);
   let keysByShard = snapshot.keysByShard;
   let generation = snapshot.highestGeneration;
-  let isManifestCurrent = snapshot.hasManifest;
+  let isManifestCurrent = snapshot.isManifestCurrent;
   let isStorageEmpty = snapshot.allKeys.length === 0;
 
   async function writeValue(key: string, value: string): Promise<void> {
@@ -30,7 +30,7 @@ export function createStateWriter(storage: KeyValueStorage, snapshot: Snapshot):
   }
 
   async function writeManifest(keys: string[]): Promise<string> {
-    const manifest: Manifest = { version: STORAGE_VERSION, keys, quarantinedKeys: [...quarantinedKeys] };
+    const manifest: Manifest = { version: STORAGE_VERSION, keys, quarantinedKeys, retryShards };
     const key = formatKey(MANIFEST_NAME, generation, 0);
     await writeValue(key, JSON.stringify(manifest));
     isStorageEmpty = false;

@@ -1,6 +1,7 @@
 import { getPhotoFileNames } from "@/utils/photo-files";
-import { type Diff, insertRow } from "@/utils/records/diff";
-import { findPhotoItem, getRecordPhotoIds } from "@/utils/records/queries";
+import type { Diff } from "@/utils/records/diff";
+import { buildInsertEdit, subtractRecords } from "@/utils/records/merge";
+import { getRecordPhotoIds } from "@/utils/records/queries";
 import type { Records } from "@/utils/records/tables";
 
 import type { BackupDocument } from "./document";
@@ -38,21 +39,6 @@ export interface RestorePlan {
   readonly preview: RestorePreview;
 }
 
-function omitRows<Row>(table: ReadonlyMap<string, Row>, isOmitted: (id: string) => boolean): Map<string, Row> {
-  return new Map([...table].filter(([id]) => !isOmitted(id)));
-}
-
-/** An item that is active on one side and fulfilled on the other is the same record. */
-function subtractRecords(backup: Records, local: Records): Records {
-  const hasItem = (id: string): boolean => findPhotoItem(local, id) !== undefined;
-  return {
-    notebooks: omitRows(backup.notebooks, (id) => local.notebooks.has(id)),
-    items: omitRows(backup.items, hasItem),
-    affirmations: omitRows(backup.affirmations, (id) => local.affirmations.has(id)),
-    fulfillments: omitRows(backup.fulfillments, hasItem),
-  };
-}
-
 /** A variant that the archive lacks is copied from the other variant. */
 function planCopies({ photoEntries }: BackupContents, photoId: string, localFiles: ReadonlySet<string>): FileCopy[] {
   const fileNames = getPhotoFileNames(photoId);
@@ -73,12 +59,7 @@ export function planRestore(backup: BackupContents, local: Records, localFiles: 
   const copiedPhotoIds = new Set(copies.map(({ photoId }) => photoId));
   const includesSettings = countRows(local) === 0;
   return {
-    diff: {
-      notebooks: [...added.notebooks.values()].map(insertRow),
-      items: [...added.items.values()].map(insertRow),
-      affirmations: [...added.affirmations.values()].map(insertRow),
-      fulfillments: [...added.fulfillments.values()].map(insertRow),
-    },
+    diff: buildInsertEdit(added),
     copies,
     newPhotoIds,
     preview: {

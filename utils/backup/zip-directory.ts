@@ -57,7 +57,12 @@ function getUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
 }
 
-async function locateDirectory(source: ByteSource): Promise<{ offset: number; sizeBytes: number }> {
+/** Latin-1 decodes any bytes. The backup's own names are ASCII, and a wrapping directory's name is only compared. */
+function getPath(view: DataView, offset: number, length: number): string {
+  return strFromU8(new Uint8Array(view.buffer, view.byteOffset + offset, length), true);
+}
+
+async function locateDirectory(source: ByteSource): Promise<{ entryCount: number; sizeBytes: number; offset: number }> {
   const tailBytes = Math.min(source.sizeBytes, ZIP64_LOCATOR.sizeBytes + END_RECORD.sizeBytes + MAX_COMMENT_BYTES);
   const tail = await readView(source, source.sizeBytes - tailBytes, tailBytes);
   let endOffset = tailBytes - END_RECORD.sizeBytes;
@@ -69,10 +74,14 @@ async function locateDirectory(source: ByteSource): Promise<{ offset: number; si
 
   const locatorOffset = endOffset - ZIP64_LOCATOR.sizeBytes;
   if (!hasRecord(tail, locatorOffset, ZIP64_LOCATOR)) {
-    return { sizeBytes: tail.getUint32(endOffset + 12, true), offset: tail.getUint32(endOffset + 16, true) };
+    return {
+      entryCount: tail.getUint16(endOffset + 10, true),
+      sizeBytes: tail.getUint32(endOffset + 12, true),
+      offset: tail.getUint32(endOffset + 16, true),
+    };
   }
   const zip64End = await readRecord(source, getUint64(tail, locatorOffset + 8), ZIP64_END_RECORD);
-  return { sizeBytes: getUint64(zip64End, 40), offset: getUint64(zip64End, 48) };
+  return { entryCount: getUint64(zip64End, 32), sizeBytes: getUint64(zip64End, 40), offset: getUint64(zip64End, 48) };
 }
 
 /** Returns the 64-bit values among the extra fields in [start, end). */
@@ -101,8 +110,7 @@ function parseDirectoryHeader(view: DataView, offset: number): { entry: ZipEntry
   const resolveValue = (value: number): number =>
     value === ZIP64_PLACEHOLDER ? (zip64Values.shift() ?? value) : value;
   const entry: ZipEntry = {
-    // Latin-1 decodes any bytes. The backup's own names are ASCII, and a wrapping directory's name is only compared.
-    path: strFromU8(new Uint8Array(view.buffer, view.byteOffset + pathOffset, extraOffset - pathOffset), true),
+    path: getPath(view, pathOffset, extraOffset - pathOffset),
     isEncrypted: (view.getUint16(offset + 8, true) & ENCRYPTED_FLAG) !== 0,
     compressionMethod: view.getUint16(offset + 10, true),
     crc: view.getInt32(offset + 16, true),
@@ -115,7 +123,7 @@ function parseDirectoryHeader(view: DataView, offset: number): { entry: ZipEntry
 
 /** Lists an archive from its central directory, without reading any entry's data. */
 export async function readZipDirectory(source: ByteSource): Promise<ZipEntry[]> {
-  const { offset, sizeBytes } = await locateDirectory(source);
+  const { entryCount, sizeBytes, offset } = await locateDirectory(source);
   if (sizeBytes > MAX_DIRECTORY_BYTES) throw new BackupError("tooLarge", `The directory has ${sizeBytes} bytes`);
   const directory = await readView(source, offset, sizeBytes);
   const entries: ZipEntry[] = [];
@@ -125,6 +133,7 @@ export async function readZipDirectory(source: ByteSource): Promise<ZipEntry[]> 
     entries.push(entry);
     headerOffset = nextOffset;
   }
+  if (entries.length < entryCount) throw new BackupError("corrupt", `Found ${entries.length} of ${entryCount} entries`);
 
   // Entries that share their data would let a small file expand without bound.
   const compressedBytes = entries.reduce((sum, entry) => sum + entry.compressedBytes, 0);
@@ -132,7 +141,12 @@ export async function readZipDirectory(source: ByteSource): Promise<ZipEntry[]> 
   return entries;
 }
 
-export async function readDataOffset(source: ByteSource, { headerOffset }: ZipEntry): Promise<number> {
+/** No CRC covers an entry's path, so this compares it with the copy in the local header. */
+export async function readDataOffset(source: ByteSource, { path, headerOffset }: ZipEntry): Promise<number> {
   const header = await readRecord(source, headerOffset, LOCAL_HEADER);
-  return headerOffset + LOCAL_HEADER.sizeBytes + header.getUint16(26, true) + header.getUint16(28, true);
+  const pathOffset = headerOffset + LOCAL_HEADER.sizeBytes;
+  const pathLength = header.getUint16(26, true);
+  const localPath = getPath(await readView(source, pathOffset, pathLength), 0, pathLength);
+  if (localPath !== path) throw new BackupError("corrupt", `The local header of "${path}" names "${localPath}"`);
+  return pathOffset + pathLength + header.getUint16(28, true);
 }
