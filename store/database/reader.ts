@@ -18,6 +18,8 @@ export interface Snapshot {
   readonly highestGeneration: number;
   /** The keys of the shards that read completely, by shard name. */
   readonly keysByShard: ReadonlyMap<string, readonly string[]>;
+  /** The shards whose valid part the next save copies to new keys. */
+  readonly invalidShardNames: readonly string[];
   readonly quarantinedKeys: string[];
   readonly retryShards: ShardLocation[];
   /** False when the next save must write a manifest, even for a change to one shard. */
@@ -75,17 +77,19 @@ export async function readSnapshot(reader: BoundedReader): Promise<Snapshot | "u
   const retried = await readShards(reader, manifest?.retryShards ?? []);
   const allShards = [...current.shards, ...retried.shards];
   const validKeys = new Set(allShards.filter(isValidShard).flatMap(({ keys }) => keys));
-  const isIntact = manifest !== null && !isManifestDamaged && current.shards.every(isValidShard);
+  const invalidShardNames = current.shards.filter((shard) => !isValidShard(shard)).map(({ name }) => name);
+  const isIntact = manifest !== null && !isManifestDamaged && invalidShardNames.length === 0;
   return {
     shardedState: current.shardedState,
     recoveredRecords: retried.shardedState.getState().records,
     allKeys,
     highestGeneration: parsedKeys.reduce((max, { generation }) => Math.max(max, generation), 0),
     keysByShard: new Map(current.shards.filter(isValidShard).map(({ name, keys }) => [name, keys])),
+    invalidShardNames,
     // After any read failure, an unlisted key may be the only copy of its rows, so none is treated as garbage.
     quarantinedKeys: (isIntact ? manifest.quarantinedKeys : allKeys).filter((key) => !validKeys.has(key)),
     retryShards: allShards.filter(({ status }) => status === "unreadable").map(({ name, keys }) => ({ name, keys })),
     isManifestCurrent: isIntact && retried.shards.every(({ status }) => status === "unreadable"),
-    isDamaged: isManifestDamaged || current.shards.some((shard) => !isValidShard(shard) && !isCacheShard(shard.name)),
+    isDamaged: isManifestDamaged || !invalidShardNames.every(isCacheShard),
   };
 }

@@ -18,7 +18,7 @@ export function createStateWriter(storage: KeyValueStorage, snapshot: Snapshot):
   const { shardedState, quarantinedKeys, retryShards } = snapshot;
   const existingKeys = new Set(snapshot.allKeys);
   /** Survives a failed save, so that the next one writes these shards too. */
-  const dirtyShards = new Set(snapshot.unreadableShards);
+  const dirtyShards = new Set(snapshot.invalidShardNames);
   let keysByShard = snapshot.keysByShard;
   let generation = snapshot.highestGeneration;
   let isManifestCurrent = snapshot.isManifestCurrent;
