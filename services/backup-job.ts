@@ -74,3 +74,7 @@ export async function runBackupJob(
     if (reason !== "cancelled") setStep({ status: "failed", reason });
   }
 }
+
+export function dismissBackupJob({ store }: Runtime): void {
+  store.getState().backupJob?.dismiss();
+}

@@ -3,6 +3,7 @@ import { mergeRecords } from "@/utils/records/merge";
 import type { KeyValueStorage } from "../key-value-storage";
 import { EMPTY_PERSISTENT_STATE, type LoadFailure, type PersistentState } from "../state";
 import { runWithReadTimeout } from "./bounded-reader";
+import { parseKeys } from "./keys";
 import { readSnapshot } from "./reader";
 import { createStateWriter, type StateWriter } from "./writer";
 
@@ -36,11 +37,13 @@ async function createEmptyStorageWriter(storage: KeyValueStorage): Promise<State
 export function createDatabase(storage: KeyValueStorage): Database {
   let writeState: StateWriter | null = null;
   let storedState = EMPTY_PERSISTENT_STATE;
-  let quarantinedKeys: readonly string[] = [];
+  /** Null after a load that understood nothing, which leaves every key quarantined. */
+  let quarantinedKeys: readonly string[] | null = [];
 
   return {
     async load() {
       writeState = null;
+      quarantinedKeys = null;
       const result = await runWithReadTimeout(storage, readSnapshot);
       if (typeof result === "string") return { state: EMPTY_PERSISTENT_STATE, failure: result };
       writeState = createStateWriter(storage, result);
@@ -61,7 +64,8 @@ export function createDatabase(storage: KeyValueStorage): Database {
     readQuarantinedValues: () =>
       runWithReadTimeout(storage, async (reader) => {
         const values: Record<string, string> = {};
-        for (const key of quarantinedKeys) {
+        const keys = quarantinedKeys ?? parseKeys((await reader.getAllKeys()) ?? []).map(({ key }) => key);
+        for (const key of keys) {
           const value = await reader.getItem(key);
           if (value !== null) values[key] = value;
         }

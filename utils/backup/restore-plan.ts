@@ -14,8 +14,6 @@ export type BackupContents = BackupDocument & Pick<BackupLayout, "photoEntries">
 export interface RestorePreview {
   readonly createdAt: string;
   readonly added: RecordSummary;
-  /** The backup's rows that the device already has. */
-  readonly existingRowCount: number;
   /** Photos of the device's own records whose missing files the backup supplies. */
   readonly repairedPhotoCount: number;
   /** Photos of added records that neither side has a file for. */
@@ -65,7 +63,6 @@ export function planRestore(backup: BackupContents, local: Records, localFiles: 
     preview: {
       createdAt: backup.createdAt,
       added: summarizeRecords(added),
-      existingRowCount: countRows(backup.records) - countRows(added),
       repairedPhotoCount: [...localPhotoIds].filter((id) => copiedPhotoIds.has(id)).length,
       missingPhotoCount: newPhotoIds.filter((id) => !copiedPhotoIds.has(id)).length,
       includesSettings,

@@ -1,0 +1,1 @@
+export { SaveBackupSheet as default } from "@/components/backup/backup-sheet";
