@@ -104,6 +104,7 @@ const config: ExpoConfig = {
   // Mods run in reverse order, so a plugin that edits another's output comes before it.
   plugins: [
     "./plugins/with-local-notifications-only.ts",
+    "./plugins/with-app-only-alternate-icons.ts",
     "./plugins/with-android-storage.ts",
     ["./plugins/with-launcher-aliases.ts", { defaultIconName: IDENTIFIERS.appIcons[DEFAULT_GUIDE_ID] }],
     "expo-router",

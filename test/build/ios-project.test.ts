@@ -9,11 +9,13 @@ import { getLinkedPackageNames, prebuildProject } from "@/test/support/prebuild"
 const TARGET_NAMES = ["ExpoWidgetsTarget", "Moonpress", "MoonpressComplication", "MoonpressWatch"];
 
 let project;
+let rootObject;
 let targets;
 
 beforeAll(() => {
   project = prebuildProject("ios");
-  targets = XcodeProject.open(project.resolvePath("Moonpress.xcodeproj/project.pbxproj")).rootObject.props.targets;
+  ({ rootObject } = XcodeProject.open(project.resolvePath("Moonpress.xcodeproj/project.pbxproj")));
+  ({ targets } = rootObject.props);
 });
 
 afterAll(() => project.deleteFiles());
@@ -101,6 +103,12 @@ test.each(Object.entries(IDENTIFIERS.appIcons))("the %s icon is an alternate app
   expect(readdirSync(project.resolvePath(`Moonpress/Images.xcassets/${iconName}.appiconset`))).toContain(
     `${guideId}.png`,
   );
+});
+
+test("the watch app inherits no alternate icon names from the project", () => {
+  const { buildConfigurations } = rootObject.props.buildConfigurationList.props;
+  const settingNames = buildConfigurations.flatMap(({ props }) => Object.keys(props.buildSettings));
+  expect(settingNames).not.toContain("ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES");
 });
 
 test("the local modules and the widget libraries are linked", () => {
