@@ -5,13 +5,14 @@ import { restoreBackup } from "@/services/backup-restore";
 import { getZonedTime } from "@/utils/date";
 import { formatDate } from "@/utils/date-format";
 
-import { useAppStore, useRuntime } from "./use-runtime";
+import { useRuntime } from "./use-runtime";
+import { useLocale, useToday } from "./use-today";
 
 /** Returns a function that formats a timestamp as its local date, such as "14 April 2027". */
 export function useTimestampFormatter(): (timestamp: string) => string {
-  const { system } = useRuntime().services;
-  const timeZone = useAppStore((state) => state.now.timeZone);
-  return (timestamp) => formatDate(getZonedTime(Date.parse(timestamp), timeZone).date, system.getLocale(), "full");
+  const locale = useLocale();
+  const { timeZone } = useToday();
+  return (timestamp) => formatDate(getZonedTime(Date.parse(timestamp), timeZone).date, locale, "full");
 }
 
 export function openRestoreSheet(): void {

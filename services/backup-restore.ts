@@ -3,7 +3,7 @@ import { parseDocument } from "@/utils/backup/document";
 import { BackupError, rethrowAs } from "@/utils/backup/errors";
 import { resolveLayout } from "@/utils/backup/layout";
 import { type BackupContents, planRestore, type RestorePlan, type RestorePreview } from "@/utils/backup/restore-plan";
-import { readZipEntry } from "@/utils/backup/zip";
+import { readVerifiedZipEntry, readZipEntry } from "@/utils/backup/zip";
 import { readZipDirectory, type ZipEntry } from "@/utils/backup/zip-directory";
 
 import { type JobContext, runBackupJob } from "./backup-job";
@@ -15,7 +15,7 @@ import type { InputFile } from "./types";
 
 async function readContents(file: InputFile, entries: readonly ZipEntry[]): Promise<BackupContents> {
   const { documentEntry, photoEntries } = resolveLayout(entries);
-  return { ...parseDocument(await readZipEntry(file, documentEntry), DEFAULT_SETTINGS), photoEntries };
+  return { ...parseDocument(await readVerifiedZipEntry(file, documentEntry), DEFAULT_SETTINGS), photoEntries };
 }
 
 async function createPlan({ services, store }: Runtime, backup: BackupContents): Promise<RestorePlan> {
@@ -39,6 +39,7 @@ async function applyBackup(runtime: Runtime, job: JobContext, file: InputFile, b
   const outcome = await runPhotoTransaction<never>(runtime, photoIds, async () => {
     const { copies } = await createPlan(runtime, backup);
     await job.processFiles("restoring", copies, async ({ fileName, entry }) => {
+      // The checking phase has verified the CRC, which is most of the cost of a read.
       const bytes = await readZipEntry(file, entry);
       await services.photoStore.writeFile(fileName, bytes).catch(rethrowAs("storageFull"));
       return bytes.length;
@@ -60,7 +61,7 @@ async function verifyAndApply(runtime: Runtime, job: JobContext, file: InputFile
   const backup = await readContents(file, entries);
   const plan = await createPlan(runtime, backup);
   await assertFreeSpace(runtime, plan);
-  await job.processFiles("checking", entries, async (entry) => (await readZipEntry(file, entry)).length);
+  await job.processFiles("checking", entries, async (entry) => (await readVerifiedZipEntry(file, entry)).length);
 
   await job.requestConfirmation(plan.preview);
   await applyBackup(runtime, job, file, backup);

@@ -29,7 +29,7 @@ function inflateEntry(compressed: Uint8Array, { path, sizeBytes }: ZipEntry): Ui
   return bytes.subarray(0, length);
 }
 
-/** Reads one entry whole, and verifies its CRC. The caller bounds the entry's declared sizes. */
+/** Reads one entry whole. The caller bounds the entry's declared sizes. */
 export async function readZipEntry(source: ByteSource, entry: ZipEntry): Promise<Uint8Array> {
   const { path, compressionMethod } = entry;
   if (entry.isEncrypted) throw new BackupError("encrypted", `"${path}" is encrypted`);
@@ -37,8 +37,12 @@ export async function readZipEntry(source: ByteSource, entry: ZipEntry): Promise
     throw new BackupError("unsupportedCompression", `"${path}" uses compression method ${compressionMethod}`);
   }
   const data = await readBytes(source, await readDataOffset(source, entry), entry.compressedBytes);
-  const bytes = compressionMethod === STORED_METHOD ? data : inflateEntry(data, entry);
-  if (computeCrc(bytes) !== entry.crc) throw new BackupError("corrupt", `"${path}" fails its CRC check`);
+  return compressionMethod === STORED_METHOD ? data : inflateEntry(data, entry);
+}
+
+export async function readVerifiedZipEntry(source: ByteSource, entry: ZipEntry): Promise<Uint8Array> {
+  const bytes = await readZipEntry(source, entry);
+  if (computeCrc(bytes) !== entry.crc) throw new BackupError("corrupt", `"${entry.path}" fails its CRC check`);
   return bytes;
 }
 

@@ -17,8 +17,8 @@ function buildMissingNotebooks({ notebooks, items }: Records): Change<Notebook>[
 }
 
 /**
- * Makes every reference valid. It deletes only rows with no content of their own: a card whose
- * affirmation is missing, and the active copy of an item that is also in the album.
+ * Makes every reference valid. It deletes only rows with no content of their own: a card whose affirmation is missing,
+ * and the active copy of an item that is also in the album.
  */
 export function repairReferences(records: Records): Records {
   const { notebooks, items, affirmations, fulfillments } = records;
