@@ -3,7 +3,7 @@ import type { Guide } from "@/data/guides";
 import { resolveChoice } from "@/utils/plan/catalogs";
 import type { Tier } from "@/utils/plan/limits";
 
-import type { AppState } from "./state";
+import type { AppState, Banner } from "./state";
 
 /** A past `expiresAt` alone does not end Premium: only an answer from the app store does. */
 export function selectTier(state: AppState): Tier {
@@ -24,4 +24,9 @@ export function selectIsLocked(state: AppState, notebookId: string): boolean {
 
 export function selectOpenPage(state: AppState, notebookId: string): number {
   return state.openPages.get(notebookId) ?? 0;
+}
+
+/** Returns the banner unless it offers to undo the last edit, an offer that ends with the next edit. */
+export function selectLastingBanner({ banner }: AppState): Banner | null {
+  return banner?.isUndoOffer ? null : banner;
 }

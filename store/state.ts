@@ -23,6 +23,7 @@ export interface Banner {
   /** "guide" shows the guide character beside the message. */
   readonly tone: "info" | "error" | "guide";
   readonly action?: { readonly label: string; readonly onPress: () => void };
+  readonly isUndoOffer?: boolean;
 }
 
 export interface Confirmation {

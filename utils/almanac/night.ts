@@ -5,7 +5,7 @@ import { getMoon } from "./moon";
 
 export type ThemeMode = "day" | "night" | "sky";
 
-const NIGHT_END: LocalTime = "06:00";
+export const NIGHT_END: LocalTime = "06:00";
 
 /** Returns the date on which the current night started, or null by day. */
 function getNightStartDate({ date, time }: ZonedTime, nightStart: LocalTime): LocalDate | null {

@@ -1,0 +1,37 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import Svg, { Circle } from "react-native-svg";
+
+import { useThemeColor } from "@/hooks/use-theme";
+import { createRange } from "@/utils/array";
+import { createSeededRandom, getRandomBetween } from "@/utils/random";
+
+const SKY_SIZE = 900;
+const STAR_COUNT = 220;
+
+const random = createSeededRandom(72);
+
+/** The exponents thin the stars out towards the horizon and make large ones rare. */
+const STARS = createRange(STAR_COUNT).map(() => ({
+  cx: random() * SKY_SIZE,
+  cy: random() ** 1.5 * SKY_SIZE,
+  r: 0.5 + random() ** 4 * 1.3,
+  opacity: getRandomBetween(random, 0.25, 0.9),
+}));
+
+/** The starry ground of new-moon and full-moon nights. */
+export function NightSky(): ReactNode {
+  const zenithColor = useThemeColor("sky-zenith");
+  const horizonColor = useThemeColor("sky-horizon");
+  const starColor = useThemeColor("star");
+  return (
+    <LinearGradient aria-hidden testID="night-sky" colors={[zenithColor, horizonColor]} style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${SKY_SIZE} ${SKY_SIZE}`} preserveAspectRatio="xMidYMin slice">
+        {STARS.map((star) => (
+          <Circle key={star.cx} fill={starColor} {...star} />
+        ))}
+      </Svg>
+    </LinearGradient>
+  );
+}

@@ -1,0 +1,85 @@
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAppStore, useRuntime } from "@/hooks/use-runtime";
+import { dismissBanner } from "@/services/messages";
+import { saveState } from "@/services/persistence";
+import type { Banner } from "@/store/state";
+
+import { AppText } from "./app-text";
+import { Button } from "./button";
+import { FadeInView } from "./fade-in-view";
+import { GuidePortrait } from "./guide-portrait";
+import { Icon } from "./icon";
+import { IconButton } from "./icon-button";
+import { SHADOWS } from "./shadows";
+
+const BANNER_TIMEOUT_MS = 8000;
+
+/** Clears the tab bar, and the board's toolbar with its page controls. */
+const BOTTOM_OFFSET_PT = 108;
+
+const SAVE_FAILED_MESSAGE = "Your latest changes couldn't be saved. Storage may be full.";
+
+interface BannerCardProps extends Banner {
+  readonly onDismiss?: () => void;
+}
+
+function BannerCard({ message, tone, action, onDismiss }: BannerCardProps): ReactNode {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  const handleAction = (): void => {
+    onDismiss?.();
+    action?.onPress();
+  };
+
+  return (
+    <FadeInView
+      role="alert"
+      offsetY={12}
+      className="w-full max-w-120 flex-row items-center gap-2 rounded-2xl border border-border bg-card py-1 pr-1 pl-3"
+      style={{ boxShadow: SHADOWS.floating }}
+    >
+      {tone === "guide" && <GuidePortrait size={48} />}
+      {tone === "error" && <Icon name="alert" tone="destructive" />}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <AppText variant="note" className="py-2">
+          {message}
+        </AppText>
+        {action && <Button variant="link" label={action.label} onPress={handleAction} className="px-0 pr-2" />}
+      </View>
+      {onDismiss && <IconButton icon="close" label="Dismiss" tone="muted" onPress={onDismiss} />}
+    </FadeInView>
+  );
+}
+
+/** Shows messages that carry an action or need more time than a toast. Errors stay until they are dismissed. */
+export function BannerHost(): ReactNode {
+  const runtime = useRuntime();
+  const banner = useAppStore((state) => state.banner);
+  const hasSaveFailed = useAppStore((state) => state.hasSaveFailed);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (banner === null || banner.tone === "error") return undefined;
+    const timeout = setTimeout(() => dismissBanner(runtime, banner), BANNER_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [runtime, banner]);
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-4 items-center gap-2"
+      style={{ bottom: insets.bottom + BOTTOM_OFFSET_PT }}
+    >
+      {hasSaveFailed && (
+        <BannerCard
+          tone="error"
+          message={SAVE_FAILED_MESSAGE}
+          action={{ label: "Try again", onPress: () => void saveState(runtime) }}
+        />
+      )}
+      {banner && <BannerCard key={banner.message} {...banner} onDismiss={() => dismissBanner(runtime, banner)} />}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { goBack } from "@/components/navigation/go-back";
+
+import { Backdrop } from "./backdrop";
+import { FadeInView } from "./fade-in-view";
+import { IconButton } from "./icon-button";
+import { UserText } from "./user-text";
+
+const TOP_GAP_PT = 12;
+
+interface SheetProps {
+  readonly title: string;
+  /** Stays above the keyboard while the content scrolls. */
+  readonly footer?: ReactNode;
+  readonly children?: ReactNode;
+}
+
+/** The frame of every route in app/(sheets). */
+export function Sheet({ title, footer, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      className="flex-1 justify-end"
+      style={{ paddingTop: insets.top + TOP_GAP_PT }}
+    >
+      <Backdrop onPress={goBack} />
+      <FadeInView
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={goBack}
+        offsetY={32}
+        className="w-full max-w-140 shrink self-center rounded-t-3xl bg-background"
+        style={{ paddingBottom: insets.bottom }}
+      >
+        <View className="flex-row items-center gap-2 pt-3 pr-2 pb-1 pl-5">
+          <UserText isTitle role="heading" variant="subtitle" numberOfLines={2} className="flex-1">
+            {title}
+          </UserText>
+          <IconButton icon="close" label="Close" tone="muted" onPress={goBack} />
+        </View>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          className="grow-0"
+          contentContainerClassName="gap-4 px-4 pt-1 pb-4"
+        >
+          {children}
+        </ScrollView>
+        {footer && <View className="gap-2 px-4 pt-2 pb-4">{footer}</View>}
+      </FadeInView>
+    </KeyboardAvoidingView>
+  );
+}
