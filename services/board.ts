@@ -1,8 +1,9 @@
-import { selectIsLocked, selectOpenPage, selectTier } from "@/store/selectors";
+import { selectIsLocked, selectLastingBanner, selectOpenPage, selectTier } from "@/store/selectors";
 import type { Pose } from "@/utils/board/page";
 import { buildFulfillEdit } from "@/utils/edits/fulfillments";
 import { buildDeleteItemEdit, buildTransformItemEdit, type Destination } from "@/utils/edits/items";
 import type { Diff } from "@/utils/records/diff";
+import { countUsedPages, getNotebookItems } from "@/utils/records/queries";
 import type { BoardItem } from "@/utils/records/schema";
 
 import { commitEdit, type CommitResult, undoLastEdit } from "./commit";
@@ -14,14 +15,32 @@ export function selectItem({ store }: Runtime, selectedItemId: string | null): v
   store.setState({ selectedItemId });
 }
 
-export function openPage({ store }: Runtime, notebookId: string, page: number): void {
+function openPage({ store }: Runtime, notebookId: string, page: number): void {
   const state = store.getState();
   if (selectOpenPage(state, notebookId) === page) return;
-  store.setState({ openPages: new Map(state.openPages).set(notebookId, page), selectedItemId: null });
+  store.setState({
+    openPages: new Map(state.openPages).set(notebookId, page),
+    selectedItemId: null,
+    exitingItem: null,
+  });
+}
+
+/** An unlocked notebook always offers one blank page after its last used one. */
+export function getLastOpenablePage(usedPageCount: number, isLocked: boolean): number {
+  return isLocked ? usedPageCount - 1 : usedPageCount;
+}
+
+/** `direction` is 1 for the next page and -1 for the previous one. */
+export function turnPage(runtime: Runtime, notebookId: string, direction: number): void {
+  const state = runtime.store.getState();
+  const usedPageCount = countUsedPages(getNotebookItems(state.records.items, notebookId));
+  const page = selectOpenPage(state, notebookId) + direction;
+  const isPastEnd = direction > 0 && page > getLastOpenablePage(usedPageCount, selectIsLocked(state, notebookId));
+  if (page >= 0 && !isPastEnd) openPage(runtime, notebookId, page);
 }
 
 /** Turns to the page on which `diff` took effect, so that no edit happens out of sight. */
-export function revealEdit(runtime: Runtime, diff: Diff): void {
+function revealEdit(runtime: Runtime, diff: Diff): void {
   const change = diff.items[0];
   const item = change?.after ?? change?.before;
   if (item) openPage(runtime, item.notebookId, item.page);
@@ -43,7 +62,7 @@ export function undoBoardEdit(runtime: Runtime, notebookId: string): void {
   const diff = undoLastEdit(runtime, notebookId);
   if (diff === null) return;
   revealEdit(runtime, diff);
-  runtime.store.setState({ exitingItem: null, banner: null });
+  runtime.store.setState({ exitingItem: null });
 }
 
 /** Takes an id because the item may have changed, or gone, while the fingers were down. */
@@ -67,6 +86,11 @@ export function fulfillPhoto(runtime: Runtime, photo: BoardItem): void {
   runtime.services.feedback.playHaptic("fulfill");
 }
 
+/** Clears what only makes sense while a board is open and unlocked. */
+export function resetBoardSession({ store }: Runtime): void {
+  store.setState((state) => ({ selectedItemId: null, exitingItem: null, banner: selectLastingBanner(state) }));
+}
+
 export function setLocked(runtime: Runtime, notebookId: string, isLocked: boolean): void {
   const { [notebookId]: _previous, ...others } = runtime.store.getState().settings.locked;
   updateSettings(runtime, { locked: isLocked ? { ...others, [notebookId]: true } : others });
@@ -74,6 +98,6 @@ export function setLocked(runtime: Runtime, notebookId: string, isLocked: boolea
 
 export function toggleLock(runtime: Runtime, notebookId: string): void {
   setLocked(runtime, notebookId, !selectIsLocked(runtime.store.getState(), notebookId));
-  runtime.store.setState({ selectedItemId: null, banner: null });
+  resetBoardSession(runtime);
   runtime.services.feedback.playHaptic("lock");
 }

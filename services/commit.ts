@@ -1,4 +1,4 @@
-import { selectTier } from "@/store/selectors";
+import { selectLastingBanner, selectTier } from "@/store/selectors";
 import type { AppState } from "@/store/state";
 import { isUnlocked } from "@/utils/plan/catalogs";
 import { findExceededLimit, type LimitName } from "@/utils/plan/limits";
@@ -11,7 +11,7 @@ import type { Runtime } from "./runtime";
 
 export type CommitResult = { readonly status: "committed" } | { readonly status: "limited"; readonly limit: LimitName };
 
-function applyToState(state: AppState, diff: Diff): Pick<AppState, "records" | "orphanPhotoIds"> {
+function applyToState(state: AppState, diff: Diff): Pick<AppState, "records" | "orphanPhotoIds" | "banner"> {
   const referencedIds = getDiffPhotoIds(diff, "after");
   const releasedIds = [...getDiffPhotoIds(diff, "before")].filter((id) => !referencedIds.has(id));
   const remainingIds = state.orphanPhotoIds.filter((id) => !referencedIds.has(id));
@@ -19,6 +19,7 @@ function applyToState(state: AppState, diff: Diff): Pick<AppState, "records" | "
   return {
     records: applyDiff(state.records, diff),
     orphanPhotoIds: isUnchanged ? state.orphanPhotoIds : [...remainingIds, ...releasedIds],
+    banner: selectLastingBanner(state),
   };
 }
 

@@ -24,7 +24,9 @@ export interface Pose extends Point {
 /** A rotated rectangle. */
 export type Box = Pose & Size;
 
-/** Returns the points per page unit at which a whole page fits in `container`. */
-export function getPageScale(container: Size): number {
-  return Math.min(container.width / PAGE_WIDTH, container.height / PAGE_HEIGHT);
+export const PAGE_SIZE: Size = { width: PAGE_WIDTH, height: PAGE_HEIGHT };
+
+/** Returns the largest scale at which all of `content` fits in `container`. */
+export function getFitScale(content: Size, container: Size): number {
+  return Math.min(container.width / content.width, container.height / content.height);
 }

@@ -1,0 +1,1 @@
+export { ArrangeItemSheet as default } from "@/components/board-sheets/arrange-item-sheet";

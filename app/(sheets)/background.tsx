@@ -1,0 +1,1 @@
+export { BackgroundSheet as default } from "@/components/board-sheets/background-sheet";

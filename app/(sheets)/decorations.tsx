@@ -1,0 +1,1 @@
+export { DecorationSheet as default } from "@/components/board-sheets/decoration-sheet";

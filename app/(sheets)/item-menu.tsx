@@ -1,0 +1,1 @@
+export { ItemMenuSheet as default } from "@/components/board-sheets/item-menu-sheet";

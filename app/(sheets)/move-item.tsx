@@ -1,0 +1,1 @@
+export { MoveItemSheet as default } from "@/components/board-sheets/move-item-sheet";

@@ -1,0 +1,1 @@
+export { NoteSheet as default } from "@/components/board-sheets/note-sheet";

@@ -1,0 +1,1 @@
+export { NotebookMenuSheet as default } from "@/components/shelf/notebook-menu-sheet";

@@ -1,0 +1,1 @@
+export { NotebookTitleSheet as default } from "@/components/shelf/notebook-title-sheet";

@@ -1,0 +1,1 @@
+export { PictureSheet as default } from "@/components/board-sheets/picture-sheet";
