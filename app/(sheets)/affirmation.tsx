@@ -1,0 +1,1 @@
+export { AffirmationSheet as default } from "@/components/affirmations/affirmation-sheet";

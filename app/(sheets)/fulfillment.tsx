@@ -1,0 +1,1 @@
+export { FulfillmentSheet as default } from "@/components/album/fulfillment-sheet";

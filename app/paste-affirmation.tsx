@@ -1,0 +1,1 @@
+export { PasteAffirmationScreen as default } from "@/components/affirmations/paste-affirmation-screen";
