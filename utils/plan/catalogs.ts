@@ -9,11 +9,15 @@ import { type CatalogLimit, LIMITS, type Tier } from "./limits";
 
 const CATALOGS = { pictures: PICTURES, backgrounds: BACKGROUNDS, colors: ACCENT_COLORS, guides: GUIDES };
 
-type CatalogEntry<Name extends CatalogLimit> = (typeof CATALOGS)[Name][number];
+export type CatalogEntry<Name extends CatalogLimit> = (typeof CATALOGS)[Name][number];
+
+export function getCatalog<Name extends CatalogLimit>(catalog: Name): readonly CatalogEntry<Name>[] {
+  return CATALOGS[catalog];
+}
 
 /** Each tier is offered a prefix of the catalogue. */
 function getUnlockedEntries<Name extends CatalogLimit>(catalog: Name, tier: Tier): readonly CatalogEntry<Name>[] {
-  return CATALOGS[catalog].slice(0, LIMITS[catalog][tier]);
+  return getCatalog(catalog).slice(0, LIMITS[catalog][tier]);
 }
 
 export function isUnlocked(catalog: CatalogLimit, id: string, tier: Tier): boolean {

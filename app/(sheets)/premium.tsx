@@ -1,0 +1,1 @@
+export { PremiumSheet as default } from "@/components/premium/premium-sheet";

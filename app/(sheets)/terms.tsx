@@ -1,0 +1,1 @@
+export { TermsSheet as default } from "@/components/settings/article-sheets";

@@ -1,0 +1,1 @@
+export { WidgetsSheet as default } from "@/components/settings/article-sheets";
