@@ -10,14 +10,18 @@ import { excludeFromBackup } from "../backup-exclusion";
 import { HomeScreenLayout, LockScreenLayout } from "./ios-layouts";
 import { syncPhotoCopies } from "./photo-copies";
 
-export function createIosWidgets(photoStore: PhotoStore): Widgets {
-  const lockScreenWidget = createWidget(IDENTIFIERS.widgets.lockScreen, LockScreenLayout);
-  const homeScreenWidget = createWidget(IDENTIFIERS.widgets.homeScreen, HomeScreenLayout);
-
+/** Throws in a build that lacks the App Group, so it runs when publishing and not at launch. */
+function preparePhotoDirectory(): Directory {
   const photoDirectory = new Directory(widgetsDirectory);
   excludeFromBackup(photoDirectory);
   // expo-widgets stores the timelines in the App Group's UserDefaults, which are under Library/Preferences.
   excludeFromBackup(new Directory(photoDirectory.parentDirectory, "Library"));
+  return photoDirectory;
+}
+
+export function createIosWidgets(photoStore: PhotoStore): Widgets {
+  const lockScreenWidget = createWidget(IDENTIFIERS.widgets.lockScreen, LockScreenLayout);
+  const homeScreenWidget = createWidget(IDENTIFIERS.widgets.homeScreen, HomeScreenLayout);
 
   return {
     async publish(payload) {
@@ -30,7 +34,7 @@ export function createIosWidgets(photoStore: PhotoStore): Widgets {
       );
 
       const fileNames = timeline.map(({ content }) => content.photoFileName).filter((fileName) => fileName !== "");
-      const photoUris = await syncPhotoCopies(photoStore, photoDirectory, new Set(fileNames));
+      const photoUris = await syncPhotoCopies(photoStore, preparePhotoDirectory(), new Set(fileNames));
       homeScreenWidget.updateTimeline(
         timeline.map(({ startsAtMs, content: { photoFileName, ...content } }) => ({
           date: new Date(startsAtMs),

@@ -71,6 +71,12 @@ async function readSurfaces(epochMs) {
   ];
 }
 
+async function publishPhoto(photoId, options = {}) {
+  const image = sharp({ create: { width: 560, height: 420, channels: 3, background: "teal" } });
+  await photoStore.writeFile(`${photoId}.thumbnail.jpg`, await image.jpeg().toBuffer());
+  await widgets.publish(createWidgetPayload({ photoId, ...options }));
+}
+
 describe("the daily line", () => {
   test("is the same in three launches on one date, and on every surface", async () => {
     let app = await installAppWithWidgets();
@@ -140,16 +146,11 @@ describe("privacy", () => {
     expect(JSON.stringify([hosts, androidStorage])).not.toContain(text);
   });
 
-  test("the App Group's photos and preferences are excluded from backups", () => {
+  test("the App Group's photos and preferences are excluded from backups", async () => {
+    await widgets.publish(createWidgetPayload());
     expect(hosts.excludedDirectoryUris).toEqual([WIDGETS_DIRECTORY_URI, "file:///app-group/Library"]);
   });
 });
-
-async function publishPhoto(photoId, options = {}) {
-  const image = sharp({ create: { width: 560, height: 420, channels: 3, background: "teal" } });
-  await photoStore.writeFile(`${photoId}.thumbnail.jpg`, await image.jpeg().toBuffer());
-  await widgets.publish(createWidgetPayload({ photoId, ...options }));
-}
 
 describe("photos", () => {
   test.each(["systemSmall", "systemMedium"])("%s shows the App Group's copy", async (family) => {

@@ -11,7 +11,7 @@ import { findPhotoItem } from "@/utils/records/queries";
 import type { Hemisphere } from "@/utils/records/schema";
 import type { Records } from "@/utils/records/tables";
 
-export const WIDGET_DAY_COUNT = 90;
+const WIDGET_DAY_COUNT = 90;
 
 /** targets/_shared/WatchTimeline.swift accepts the same version. */
 const PAYLOAD_VERSION = 1;
