@@ -19,14 +19,22 @@ function findErrorLines(node) {
 }
 
 describe.each([
-  { language: "swift", extension: ".swift", invalidSource: "func run( {" },
-  { language: "kotlin", extension: ".kt", invalidSource: "fun run( {" },
-])("$language", ({ language, extension, invalidSource }) => {
+  {
+    grammarPath: require.resolve("tree-sitter-wasms/out/tree-sitter-swift.wasm"),
+    extension: ".swift",
+    invalidSource: "func run( {",
+  },
+  {
+    grammarPath: require.resolve("tree-sitter-wasms/out/tree-sitter-kotlin.wasm"),
+    extension: ".kt",
+    invalidSource: "fun run( {",
+  },
+])("$extension files", ({ grammarPath, extension, invalidSource }) => {
   let parser;
 
   beforeAll(async () => {
     await Parser.init();
-    const grammar = readFileSync(require.resolve(`tree-sitter-wasms/out/tree-sitter-${language}.wasm`));
+    const grammar = readFileSync(grammarPath);
     parser = new Parser().setLanguage(await Language.load(grammar));
   });
 
