@@ -56,6 +56,7 @@ interface BackupJobViewProps {
 export function BackupJobView({ operation, Frame, onClose }: BackupJobViewProps): ReactNode {
   const runtime = useRuntime();
   const step = useAppStore((state) => state.backupJob?.step);
+  const isDamaged = useAppStore((state) => state.loadStatus === "damaged");
   const { isPicking, pickBackup } = useRestorePicker();
   useEffect(() => () => dismissBackupJob(runtime), [runtime]);
 
@@ -77,7 +78,7 @@ export function BackupJobView({ operation, Frame, onClose }: BackupJobViewProps)
           title={PHASE_TITLES[step.phase]}
           footer={<Button label="Cancel" variant="secondary" onPress={onClose} />}
         >
-          <Explanation>Keep Moonpress open until this has finished.</Explanation>
+          <Explanation>Keep Moonpress open until it's done.</Explanation>
           <ProgressBar label={PHASE_TITLES[step.phase]} fraction={step.completedFraction} />
         </Frame>
       );
@@ -96,6 +97,7 @@ export function BackupJobView({ operation, Frame, onClose }: BackupJobViewProps)
           <Explanation>
             Keep the file somewhere private, away from this phone. Anyone who has it can open it.
           </Explanation>
+          {isDamaged && <Notice message="It restores only what could be read, so keep your earlier backups too." />}
           {step.missingPhotoCount > 0 && (
             <Notice message={`${formatCount(step.missingPhotoCount, "photo")} couldn't be found on this phone.`} />
           )}
@@ -105,7 +107,7 @@ export function BackupJobView({ operation, Frame, onClose }: BackupJobViewProps)
     case "restored":
       return (
         <Frame title="Backup restored" footer={doneButton}>
-          <Explanation>Your wishes are back where you left them.</Explanation>
+          <Explanation>Your wishes are back on the shelf.</Explanation>
         </Frame>
       );
     case "failed":

@@ -12,17 +12,17 @@ import { RecoveryActions } from "./recovery-actions";
 
 const FAILURE_TEXT: Record<LoadFailure, { title: string; message: string }> = {
   unreadable: {
-    title: "Some things couldn't be read",
+    title: "Some things won't open",
     message: "Part of what Moonpress keeps on this phone looks damaged. Nothing has been deleted.",
   },
   unavailable: {
-    title: "Your notebooks couldn't be opened",
+    title: "Your shelf won't open",
     message: "This phone's storage isn't answering. Nothing has been deleted, and restarting the phone often helps.",
   },
   newerVersion: {
     title: "Please update the app",
     message:
-      "Your notebooks were saved by a newer version of Moonpress. They are untouched, and will open once you update.",
+      "Your notebooks were saved by a newer version of Moonpress. Update it and they will open as you left them.",
   },
 };
 
@@ -37,7 +37,7 @@ function JobFrame({ title, footer, children }: FrameProps): ReactNode {
         <IconButton icon="close" label="Close" tone="muted" onPress={() => dismissBackupJob(runtime)} />
       </View>
       {children}
-      {footer}
+      <View className="grow justify-end">{footer}</View>
     </ScrollScreen>
   );
 }
