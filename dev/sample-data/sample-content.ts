@@ -104,6 +104,6 @@ export const SAMPLE_FULFILLMENTS: readonly SampleFulfillment[] = [
   { pictureId: "music", aspectRatio: 4 / 3, caption: "I play every evening", daysAgo: 75 },
   { pictureId: "celebration", aspectRatio: 1, caption: "Ten years together", daysAgo: 205 },
   { pictureId: "work", aspectRatio: 4 / 3, caption: "A desk with a view", daysAgo: 298 },
-  { pictureId: "savings", aspectRatio: 4 / 3, caption: "A rainy-day fund", daysAgo: 440 },
-  { pictureId: "study", aspectRatio: 1, caption: "I pass with honours", daysAgo: 620 },
+  { pictureId: "savings", aspectRatio: 4 / 3, caption: "A rainy-day fund", daysAgo: 498 },
+  { pictureId: "study", aspectRatio: 1, caption: "I pass with honours", daysAgo: 618 },
 ];

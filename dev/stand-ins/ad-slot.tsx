@@ -10,7 +10,7 @@ const SLOW_RESPONSE_MS = 15_000;
 
 function PlaceholderAd(): ReactNode {
   return (
-    <View className="mx-4 my-1.5 min-h-10 items-center justify-center self-stretch rounded-xl border border-dashed border-border">
+    <View className="min-h-13 items-center justify-center rounded-2xl border border-dashed border-border">
       <Text className="text-[13px] tracking-widest text-muted-foreground">Advertisement</Text>
     </View>
   );

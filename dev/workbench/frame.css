@@ -2,7 +2,7 @@
   display: flex;
   flex: 1;
   min-width: 0;
-  font-family: system-ui, sans-serif;
+  font-family: -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
 }
 
 .dark .dev-workbench {
@@ -48,6 +48,7 @@
 /* The attribute selectors outrank the toaster's own style sheet. */
 .dev-phone .dev-toaster[data-sonner-toaster],
 .dev-phone .dev-toaster[data-sonner-toaster] * {
+  font-family: inherit;
   pointer-events: none;
 }
 

@@ -43,15 +43,30 @@
 }
 
 .dev-columns {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(250px, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 12px;
+  /* With the header, this equals the height of the phone's screen. */
+  min-height: min(788px, 100vh - 104px);
+  flex: none;
 }
 
 .dev-columns > div {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
+  display: flex;
+  flex: 1 1 300px;
+  flex-direction: column;
   gap: 12px;
+  min-width: 0;
+}
+
+/* The width of the widget previews plus the section's padding. */
+.dev-columns > div:last-child {
+  flex-basis: 396px;
+}
+
+.dev-columns > div:first-child > .dev-section,
+.dev-columns > div:last-child > .dev-section:last-child {
+  flex-grow: 1;
 }
 
 .dev-section {
@@ -159,7 +174,8 @@
 }
 
 .dev-schedule {
-  max-height: 88px;
+  flex: 1 1 0px;
+  min-height: 100px;
   margin: 0;
   padding: 0;
   overflow-y: auto;
@@ -176,6 +192,8 @@
 }
 
 .dev-schedule time {
+  flex: none;
+  min-width: 88px;
   color: var(--color-muted-foreground);
   font-variant-numeric: tabular-nums;
 }

@@ -29,20 +29,19 @@ export function Panel({ runtime }: { readonly runtime: BrowserRuntime }): ReactN
         <div>
           <DataSection runtime={runtime} />
           <ClockSection runtime={runtime} />
-          <RemindersSection runtime={runtime} />
-        </div>
-        <div>
           <StoreSection runtime={runtime} />
-          <Section title="Faults">
+          <Section title="Reversible faults">
             <SwitchToggle switches={switches} name="isDiskFull" label="Fill the disk" />
             <SwitchToggle switches={switches} name="isPhotoAccessDenied" label="Refuse the camera roll" />
             <SwitchToggle switches={switches} name="arePhotoFilesMissing" label="Hide the image files" />
             <SwitchToggle switches={switches} name="isStorageDamaged" label="Corrupt reads at launch" />
-            <p className="dev-note">Switching a fault off reverses it.</p>
           </Section>
         </div>
+        <div>
+          <WidgetsSection runtime={runtime} />
+          <RemindersSection runtime={runtime} />
+        </div>
       </div>
-      <WidgetsSection runtime={runtime} />
     </aside>
   );
 }
