@@ -23,7 +23,7 @@ export function createBrowserApp(): ComponentType {
   const runtime = { ...createRuntime(services), services };
   startRuntime(runtime);
   window.moonpress = createDevApi(runtime);
-  setTimeout(preloadAssets, PRELOAD_DELAY_MS);
+  void window.moonpress.waitUntilLoaded().then(() => setTimeout(preloadAssets, PRELOAD_DELAY_MS));
 
   return function BrowserApp(): ReactNode {
     return (
