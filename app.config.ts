@@ -2,7 +2,6 @@
 import "tsx/cjs";
 
 import type { ExpoConfig } from "expo/config";
-import type { WithAndroidWidgetsParams } from "react-native-android-widget";
 
 import { ACCENT_COLORS } from "./data/colors";
 import { type GuideId, GUIDES } from "./data/guides";
@@ -12,9 +11,6 @@ import { ANDROID_PERMISSIONS, BLOCKED_ANDROID_PERMISSIONS } from "./plugins/andr
 const NIGHT_COLOR = "#2a2e43";
 const DEFAULT_GUIDE_ID = GUIDES[0].id;
 const WIDGET_TITLE = "Today’s line";
-
-/** The shortest period that Android allows. */
-const ANDROID_WIDGET_UPDATE_PERIOD_MS = 30 * 60 * 1000;
 
 function getIconPath(guideId: GuideId): string {
   return `./assets/icons/${guideId}.png`;
@@ -39,23 +35,6 @@ const iosWidgetOptions = {
       displayName: WIDGET_TITLE,
       description: "Your affirmation for the day, or just the moon.",
       ios: { supportedFamilies: ["accessoryRectangular", "accessoryInline", "accessoryCircular"] },
-    },
-  ],
-};
-
-const androidWidgetOptions: WithAndroidWidgetsParams = {
-  fonts: ["./assets/fonts/klee-one-latin.ttf"],
-  widgets: [
-    {
-      name: IDENTIFIERS.widgets.homeScreen,
-      label: WIDGET_TITLE,
-      description: "Your affirmation for the day, with the moon.",
-      minWidth: "180dp",
-      minHeight: "110dp",
-      targetCellWidth: 4,
-      targetCellHeight: 2,
-      resizeMode: "horizontal|vertical",
-      updatePeriodMillis: ANDROID_WIDGET_UPDATE_PERIOD_MS,
     },
   ],
 };
@@ -124,7 +103,6 @@ const config: ExpoConfig = {
       GUIDES.map(({ id }) => ({ name: IDENTIFIERS.appIcons[id], ios: getIconPath(id), android: getAdaptiveIcon(id) })),
     ],
     ["expo-widgets", iosWidgetOptions],
-    ["react-native-android-widget", androidWidgetOptions],
     "@bacons/apple-targets",
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

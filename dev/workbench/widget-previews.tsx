@@ -7,8 +7,9 @@ import { WIDGET_PALETTES } from "@/data/widgets";
 import { useThemeColor } from "@/hooks/use-theme";
 import type { ZonedTime } from "@/utils/date";
 import { type DeviceLocale, formatDate } from "@/utils/date-format";
-import { fitText } from "@/utils/widgets/fit-text";
 import { selectWidgetContent, type WidgetContent, type WidgetPayload } from "@/utils/widgets/payload";
+
+import { fitText } from "./fit-text";
 
 const PREVIEW_LOCALE: DeviceLocale = { languageTag: "en-GB", regionCode: "GB", uses24HourClock: true };
 const SYSTEM_SERIF = "ui-serif, Georgia, serif";

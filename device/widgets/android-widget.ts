@@ -1,40 +1,28 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import {
-  registerWidgetTaskHandler,
-  requestWidgetUpdate,
-  type WidgetInfo,
-  type WidgetRepresentation,
-} from "react-native-android-widget";
+import { WIDGET_URL } from "@/data/widgets";
+import type { HomeScreenWidgetModule } from "@/modules/home-screen-widget";
+import type { PhotoStore, Widgets } from "@/services/types";
+import { EXPIRED_CONTENT, type WidgetContent } from "@/utils/widgets/payload";
 
-import { IDENTIFIERS } from "@/data/identifiers";
-import { readClock } from "@/services/runtime";
-import type { Widgets } from "@/services/types";
-import { parseWidgetPayload, selectWidgetContent, type WidgetPayload } from "@/utils/widgets/payload";
-
-import { deviceClock } from "../clock";
-import { renderAndroidLayout } from "./android-layout";
-
-const PAYLOAD_KEY = "android-widget-payload";
-
-function renderCurrentDay(payload: WidgetPayload | null, widget: WidgetInfo): WidgetRepresentation {
-  return renderAndroidLayout(selectWidgetContent(payload, readClock(deviceClock).date), widget);
+/** The fields that WidgetTimeline.kt reads. */
+interface AndroidWidgetEntry {
+  readonly text: string;
+  readonly caption: string;
+  readonly photoUri: string;
+  readonly url: string;
 }
 
-/** Android runs the task when a widget is added or resized, and at each periodic update. */
-export function registerAndroidWidgetTask(): void {
-  registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
-    const json = await AsyncStorage.getItem(PAYLOAD_KEY);
-    const payload = json === null ? null : parseWidgetPayload(JSON.parse(json));
-    renderWidget(renderCurrentDay(payload, widgetInfo));
-  });
-}
+export function createAndroidWidget(widgetModule: HomeScreenWidgetModule, photoStore: PhotoStore): Widgets {
+  function buildEntry({ text, moonGlyph, moonName, photoFileName }: WidgetContent): AndroidWidgetEntry {
+    // The widget's provider runs in the app's process, so it reads the stored photo and needs no copy.
+    const photoUri = photoFileName === "" ? undefined : photoStore.getUri(photoFileName);
+    return { text, caption: `${moonGlyph} ${moonName}`.trim(), photoUri: photoUri ?? "", url: WIDGET_URL };
+  }
 
-export const androidWidget: Widgets = {
-  async publish(payload) {
-    await AsyncStorage.setItem(PAYLOAD_KEY, JSON.stringify(payload));
-    await requestWidgetUpdate({
-      widgetName: IDENTIFIERS.widgets.homeScreen,
-      renderWidget: (widget) => renderCurrentDay(payload, widget),
-    });
-  },
-};
+  return {
+    async publish({ version, entries }) {
+      const entriesByDate = Object.fromEntries(entries.map(({ date, content }) => [date, buildEntry(content)]));
+      const fallbackEntry = buildEntry(EXPIRED_CONTENT);
+      await widgetModule.setTimeline(JSON.stringify({ version, entriesByDate, fallbackEntry }));
+    },
+  };
+}

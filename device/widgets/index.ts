@@ -1,33 +1,23 @@
-// Each widget library throws on import when its native module is absent, and Metro reports that as a fatal error even
-// inside a try block. Each adapter is therefore required only after its native module has been found.
 import { requireOptionalNativeModule } from "expo";
-import { TurboModuleRegistry } from "react-native";
 
+import { homeScreenWidgetModule } from "@/modules/home-screen-widget";
+import { watchSessionModule } from "@/modules/watch-session";
 import type { PhotoStore, Widgets } from "@/services/types";
 
+import { createAndroidWidget } from "./android-widget";
+import { createWatchFeed } from "./watch-feed";
+
+/** expo-widgets throws on import when its native module is absent, which Metro treats as fatal even in a try block. */
 function loadIosWidgets(): typeof import("./ios-widgets") | null {
   return requireOptionalNativeModule("ExpoWidgets") ? require("./ios-widgets") : null;
 }
 
-function loadWatchFeed(): typeof import("./watch-feed") | null {
-  return TurboModuleRegistry.get("WatchConnectivity") ? require("./watch-feed") : null;
-}
-
-function loadAndroidWidget(): typeof import("./android-widget") | null {
-  return TurboModuleRegistry.get("AndroidWidget") ? require("./android-widget") : null;
-}
-
-/** An entry calls this at module scope, because Android runs the widget's task without mounting the app. */
-export function registerWidgetTask(): void {
-  loadAndroidWidget()?.registerAndroidWidgetTask();
-}
-
 export function createDeviceWidgets(photoStore: PhotoStore): Widgets {
-  const adapters = [
-    loadIosWidgets()?.createIosWidgets(photoStore),
-    loadWatchFeed()?.createWatchFeed(),
-    loadAndroidWidget()?.androidWidget,
-  ].filter((adapter) => adapter !== undefined);
+  const iosWidgets = loadIosWidgets();
+  const adapters: Widgets[] = [];
+  if (iosWidgets !== null) adapters.push(iosWidgets.createIosWidgets(photoStore));
+  if (watchSessionModule !== null) adapters.push(createWatchFeed(watchSessionModule));
+  if (homeScreenWidgetModule !== null) adapters.push(createAndroidWidget(homeScreenWidgetModule, photoStore));
 
   return {
     async publish(payload) {

@@ -1,32 +1,33 @@
-import { updateApplicationContext, watchEvents } from "react-native-watch-connectivity";
-
+import type { WatchSessionModule } from "@/modules/watch-session";
 import type { Widgets } from "@/services/types";
 import { buildTimeline, type WidgetPayload } from "@/utils/widgets/payload";
 
-/** Sends the shape that targets/_shared/WatchTimeline.swift decodes. Each context replaces the previous one. */
-function sendTimeline(payload: WidgetPayload): void {
+/** Returns the JSON that targets/_shared/WatchTimeline.swift decodes. */
+function serializeTimeline(payload: WidgetPayload): string {
   const entries = buildTimeline(payload).map(({ startsAtMs, content }) => {
     const { text, lockScreenText, moonGlyph, moonName } = content;
     return { startsAtMs, text, lockScreenText, moonGlyph, moonName };
   });
-  updateApplicationContext({ timeline: JSON.stringify({ version: payload.version, entries }) });
+  return JSON.stringify({ version: payload.version, entries });
 }
 
-export function createWatchFeed(): Widgets {
-  let latestPayload: WidgetPayload | null = null;
+export function createWatchFeed(session: WatchSessionModule): Widgets {
+  let timeline: string | null = null;
 
-  function resendTimeline(isWatchAvailable: boolean): void {
-    if (isWatchAvailable && latestPayload !== null) sendTimeline(latestPayload);
+  async function sendTimeline(): Promise<void> {
+    if (timeline === null) return;
+    // WCSession does not deliver a context that equals the previous one, so each has a timestamp.
+    await session.updateContext({ timeline, sentAt: new Date().toISOString() });
   }
 
-  // WCSession drops a context that is sent before it has activated or before the watch app is installed.
-  watchEvents.addListener("installed", resendTimeline);
-  watchEvents.addListener("reachability", resendTimeline);
+  session.addListener("onSessionChanged", () => {
+    sendTimeline().catch((error: unknown) => console.warn("sendTimeline failed", error));
+  });
 
   return {
     async publish(payload) {
-      latestPayload = payload;
-      sendTimeline(payload);
+      timeline = serializeTimeline(payload);
+      await sendTimeline();
     },
   };
 }

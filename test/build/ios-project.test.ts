@@ -4,7 +4,7 @@ import { XcodeProject } from "@bacons/xcode";
 import plist from "@expo/plist";
 
 import { IDENTIFIERS } from "@/data/identifiers";
-import { getLinkedPackageNames, prebuildProject } from "@/test/support/prebuild";
+import { getLinkedPackages, prebuildProject } from "@/test/support/prebuild";
 
 const TARGET_NAMES = ["ExpoWidgetsTarget", "Moonpress", "MoonpressComplication", "MoonpressWatch"];
 
@@ -111,8 +111,8 @@ test("the watch app inherits no alternate icon names from the project", () => {
   expect(settingNames).not.toContain("ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES");
 });
 
-test("the local modules and the widget libraries are linked", () => {
-  expect(getLinkedPackageNames("ios")).toEqual(
-    expect.arrayContaining(["store-billing", "backup-exclusion", "expo-widgets", "react-native-watch-connectivity"]),
+test("the local modules and expo-widgets are linked", () => {
+  expect(getLinkedPackages("ios").map(({ name }) => name)).toEqual(
+    expect.arrayContaining(["store-billing", "backup-exclusion", "watch-session", "expo-widgets"]),
   );
 });

@@ -8,7 +8,6 @@ const INPUT_PATHS = [
   "app.config.ts",
   "package.json",
   "tsconfig.json",
-  "assets/fonts",
   "assets/icons",
   "data",
   "modules",
@@ -42,12 +41,17 @@ export function prebuildProject(platform) {
   };
 }
 
-/** Returns the names of the Expo modules and React Native libraries that a build for `platform` links. */
-export function getLinkedPackageNames(platform) {
+/** Returns the Expo modules and React Native libraries that a build for `platform` links. */
+export function getLinkedPackages(platform) {
   const runAutolinking = (command) =>
     JSON.parse(runExpoBinary("autolinking", [command, "--platform", platform, "--json"], ROOT_DIRECTORY));
-  return [
-    ...runAutolinking("resolve").modules.map(({ packageName }) => packageName),
-    ...Object.keys(runAutolinking("react-native-config").dependencies),
-  ];
+  const expoModules = runAutolinking("resolve").modules.map(({ packageName, projects = [] }) => ({
+    name: packageName,
+    sourceDirectories: projects.map(({ sourceDir }) => sourceDir),
+  }));
+  const libraries = Object.values(runAutolinking("react-native-config").dependencies).map(({ name, platforms }) => ({
+    name,
+    sourceDirectories: [platforms[platform].sourceDir].filter(Boolean),
+  }));
+  return [...expoModules, ...libraries];
 }

@@ -14,7 +14,7 @@ export interface ForecastDay {
   readonly moon: Moon;
 }
 
-const FORECAST_HORIZON_DAYS = 90;
+export const FORECAST_HORIZON_DAYS = 90;
 /** Past picks are retained so that a date keeps its line when the clock or the zone moves backwards. */
 const PICK_RETENTION_DAYS = 7;
 

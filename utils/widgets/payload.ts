@@ -1,19 +1,16 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
-import * as v from "valibot";
 
 import { MOON_PHASES } from "@/data/moon-phases";
 import { getMoonGlyph } from "@/utils/almanac/moon";
 import { getElement } from "@/utils/array";
-import type { ForecastDay } from "@/utils/daily/forecast";
-import { addDays, resolveLocalTime } from "@/utils/date";
+import { FORECAST_HORIZON_DAYS, type ForecastDay } from "@/utils/daily/forecast";
+import { addDays, type LocalDate, resolveLocalTime } from "@/utils/date";
 import { getPhotoFileName } from "@/utils/photo-files";
 import { findPhotoItem } from "@/utils/records/queries";
 import type { Hemisphere } from "@/utils/records/schema";
 import type { Records } from "@/utils/records/tables";
 
-const WIDGET_DAY_COUNT = 90;
-
-/** targets/_shared/WatchTimeline.swift accepts the same version. */
+/** WatchTimeline.swift and WidgetTimeline.kt accept the same version. */
 const PAYLOAD_VERSION = 1;
 const MAX_LOCK_SCREEN_CHARACTERS = 72;
 
@@ -21,28 +18,29 @@ const EMPTY_INVITATION = "Write your first line in Moonpress";
 const EXPIRED_INVITATION = "Open Moonpress for today’s line";
 
 /** An absent value is an empty string, because iOS stores the content in a property list, which has no null. */
-const contentSchema = v.object({
-  text: v.string(),
+export interface WidgetContent {
+  readonly text: string;
   /** For surfaces that others can see: one shortened line, or the moon's name when the text is hidden. */
-  lockScreenText: v.string(),
-  moonGlyph: v.string(),
-  moonName: v.string(),
-  photoFileName: v.string(),
-});
-
-const payloadSchema = v.object({
-  version: v.literal(PAYLOAD_VERSION),
-  /** Consecutive local dates. `startsAtMs` is the date's first instant. */
-  entries: v.array(v.object({ date: v.string(), startsAtMs: v.number(), content: contentSchema })),
-  endsAtMs: v.number(),
-});
-
-export type WidgetContent = Readonly<v.InferOutput<typeof contentSchema>>;
-export type WidgetPayload = Readonly<v.InferOutput<typeof payloadSchema>>;
+  readonly lockScreenText: string;
+  readonly moonGlyph: string;
+  readonly moonName: string;
+  readonly photoFileName: string;
+}
 
 interface TimelineEntry {
   readonly startsAtMs: number;
   readonly content: WidgetContent;
+}
+
+interface DatedEntry extends TimelineEntry {
+  readonly date: LocalDate;
+}
+
+export interface WidgetPayload {
+  readonly version: typeof PAYLOAD_VERSION;
+  /** Consecutive local dates. `startsAtMs` is the date's first instant. */
+  readonly entries: readonly DatedEntry[];
+  readonly endsAtMs: number;
 }
 
 interface WidgetPayloadInput {
@@ -54,7 +52,7 @@ interface WidgetPayloadInput {
   readonly timeZone: string;
 }
 
-const EXPIRED_CONTENT: WidgetContent = {
+export const EXPIRED_CONTENT: WidgetContent = {
   text: EXPIRED_INVITATION,
   lockScreenText: EXPIRED_INVITATION,
   moonGlyph: "",
@@ -85,12 +83,12 @@ function buildContent(
   };
 }
 
-function getDayStartMs(date: string, timeZone: string): number {
+function getDayStartMs(date: LocalDate, timeZone: string): number {
   return resolveLocalTime(date, "00:00", timeZone).epochMs;
 }
 
 export function buildWidgetPayload(input: WidgetPayloadInput): WidgetPayload {
-  const entries = input.forecast.slice(0, WIDGET_DAY_COUNT).map((day) => ({
+  const entries = input.forecast.slice(0, FORECAST_HORIZON_DAYS).map((day) => ({
     date: day.date,
     startsAtMs: getDayStartMs(day.date, input.timeZone),
     content: buildContent(day, input),
@@ -99,13 +97,8 @@ export function buildWidgetPayload(input: WidgetPayloadInput): WidgetPayload {
   return { version: PAYLOAD_VERSION, entries, endsAtMs: getDayStartMs(addDays(lastDate, 1), input.timeZone) };
 }
 
-/** Returns null for a value that another version of the app stored. */
-export function parseWidgetPayload(value: unknown): WidgetPayload | null {
-  return v.is(payloadSchema, value) ? value : null;
-}
-
 /** Returns an invitation with no moon when `payload` does not cover the local date `date`. */
-export function selectWidgetContent(payload: WidgetPayload | null, date: string): WidgetContent {
+export function selectWidgetContent(payload: WidgetPayload | null, date: LocalDate): WidgetContent {
   return payload?.entries.find((entry) => entry.date === date)?.content ?? EXPIRED_CONTENT;
 }
 

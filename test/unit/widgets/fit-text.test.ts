@@ -1,4 +1,4 @@
-import { fitText } from "@/utils/widgets/fit-text";
+import { fitText } from "@/dev/workbench/fit-text";
 
 const BOX = { width: 280, height: 120 };
 

@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { createWidgetPayload } from "@/test/support/widget-payload";
 import { DAY_MS, getZonedTime } from "@/utils/date";
-import { buildTimeline, parseWidgetPayload, selectWidgetContent } from "@/utils/widgets/payload";
+import { buildTimeline, selectWidgetContent } from "@/utils/widgets/payload";
 
 const EXPIRED_CONTENT = { text: "Open Moonpress for today’s line", moonGlyph: "", moonName: "", photoFileName: "" };
 const FULL_MOON_DATE = "2025-04-13";
@@ -78,15 +78,4 @@ describe("buildTimeline", () => {
       fc.assert(property, { seed: 1, numRuns: 20 });
     },
   );
-});
-
-describe("parseWidgetPayload", () => {
-  test("accepts a stored payload", () => {
-    const payload = createWidgetPayload();
-    expect(parseWidgetPayload(JSON.parse(JSON.stringify(payload)))).toEqual(payload);
-  });
-
-  test("rejects another version", () => {
-    expect(parseWidgetPayload({ ...createWidgetPayload(), version: 2 })).toBeNull();
-  });
 });

@@ -34,7 +34,7 @@ function countAvailableLines(box: Size, fontSize: number): number {
   return Math.floor(box.height / (fontSize * LINE_HEIGHT_EM));
 }
 
-/** Estimates the largest font size at which `text` fits `box`. Android's headless widget task cannot measure text. */
+/** Estimates the largest font size at which `text` fits `box`. Browsers have no `adjustsFontSizeToFit`. */
 export function fitText(text: string, box: Size): TextFit {
   let fontSize = MAX_FONT_SIZE;
   while (
