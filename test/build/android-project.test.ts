@@ -1,16 +1,21 @@
+import { existsSync, readFileSync } from "node:fs";
+import path from "node:path";
+
 import { AndroidConfig, XML } from "expo/config-plugins";
 
 import { IDENTIFIERS } from "@/data/identifiers";
-import { getLinkedPackageNames, prebuildProject } from "@/test/support/prebuild";
+import { getLinkedPackages, prebuildProject } from "@/test/support/prebuild";
 
 let project;
 let manifest;
 let application;
+let linkedPackages;
 
 beforeAll(async () => {
   project = prebuildProject("android");
   ({ manifest } = await readXml("AndroidManifest.xml"));
   [application] = manifest.application;
+  linkedPackages = getLinkedPackages("android");
 });
 
 afterAll(() => project.deleteFiles());
@@ -77,37 +82,56 @@ describe("icons", () => {
     expect(data).toContainEqual({ $: { "android:scheme": IDENTIFIERS.scheme } });
   });
 
-  test("the default guide's alias is the only enabled entry point", () => {
-    const entryPoints = [...application.activity, ...application["activity-alias"]].filter(
-      (component) => component.$["android:enabled"] !== "false" && component["intent-filter"] !== undefined,
+  test("the default guide's alias is the only enabled launcher entry", () => {
+    const isLauncherFilter = ({ category }) => category.map(getName).includes("android.intent.category.LAUNCHER");
+    const launcherEntries = [...application.activity, ...application["activity-alias"]].filter(
+      (component) => component.$["android:enabled"] !== "false" && component["intent-filter"].some(isLauncherFilter),
     );
-    expect(entryPoints.map(getName)).toEqual([".MainActivityRabbit"]);
+    expect(launcherEntries.map(getName)).toEqual([".MainActivityRabbit"]);
+  });
+
+  test("MainActivity keeps only the development client's scheme, where Expo CLI finds it", () => {
+    expect(AndroidConfig.Scheme.getSchemesFromManifest({ manifest })).toEqual(["exp+moonpress"]);
   });
 });
 
-describe("widget", () => {
-  test("has a receiver", () => {
-    expect(application.receiver.map(getName)).toEqual([`.widget.${IDENTIFIERS.widgets.homeScreen}`]);
+describe("the manifests of the app and its linked packages", () => {
+  let applications;
+
+  beforeAll(async () => {
+    const manifestPaths = linkedPackages
+      .flatMap(({ sourceDirectories }) => sourceDirectories)
+      .map((directory) => path.join(directory, "src/main/AndroidManifest.xml"))
+      .filter(existsSync);
+    const documents = await Promise.all(manifestPaths.map((file) => XML.parseXMLAsync(readFileSync(file, "utf8"))));
+    applications = [application, ...documents.flatMap((document) => document.manifest.application ?? [])];
   });
 
-  test("updates every 30 minutes", async () => {
-    const provider = (await readXml("res/xml/widgetprovider_homescreenline.xml"))["appwidget-provider"];
-    expect(provider.$["android:updatePeriodMillis"]).toBe("1800000");
+  const getComponents = (tagName) => applications.flatMap((element) => element[tagName] ?? []);
+
+  test("export no content provider", () => {
+    const exportedValues = getComponents("provider").map((provider) => provider.$["android:exported"]);
+    expect(new Set(exportedValues)).toEqual(new Set(["false"]));
+  });
+
+  test("declare one widget, whose receiver is not exported", () => {
+    const widgetReceivers = getComponents("receiver").filter((receiver) =>
+      receiver["meta-data"]?.map(getName).includes("android.appwidget.provider"),
+    );
+    expect(widgetReceivers).toMatchObject([
+      { $: { "android:name": "expo.modules.homescreenwidget.HomeScreenWidgetProvider", "android:exported": "false" } },
+    ]);
   });
 });
 
 describe("autolinking", () => {
-  let packageNames;
+  const getPackageNames = () => linkedPackages.map(({ name }) => name);
 
-  beforeAll(() => {
-    packageNames = getLinkedPackageNames("android");
+  test.each(["store-billing", "task-info", "home-screen-widget"])("links %s", (name) => {
+    expect(getPackageNames()).toContain(name);
   });
 
-  test.each(["store-billing", "task-info", "react-native-android-widget"])("links %s", (name) => {
-    expect(packageNames).toContain(name);
-  });
-
-  test.each(["expo-widgets", "react-native-watch-connectivity"])("leaves out %s, which only iOS uses", (name) => {
-    expect(packageNames).not.toContain(name);
+  test("leaves out expo-widgets, which only iOS uses", () => {
+    expect(getPackageNames()).not.toContain("expo-widgets");
   });
 });
