@@ -25,7 +25,7 @@ import {
 import type { WidgetEnvironment } from "expo-widgets";
 import type { JSX } from "react";
 
-import type { WIDGET_PALETTES } from "@/data/widgets";
+import type { WidgetPalette } from "@/data/widgets";
 import type { WidgetContent } from "@/utils/widgets/payload";
 
 /** WidgetKit renders its placeholder with empty props. */
@@ -37,7 +37,7 @@ interface LockScreenProps extends Pick<WidgetContent, "lockScreenText" | "moonGl
 
 interface HomeScreenProps extends LockScreenProps, Pick<WidgetContent, "text" | "moonName"> {
   readonly photoUri: string;
-  readonly palettes: typeof WIDGET_PALETTES;
+  readonly palettes: Record<"light" | "dark", WidgetPalette>;
 }
 
 export function LockScreenLayout(
