@@ -10,6 +10,8 @@ import path from "node:path";
 
 import sharp, { type Sharp } from "sharp";
 
+import { getElement } from "@/utils/array";
+
 const ART_DIRECTORY = path.join(__dirname, "..", "assets", "art");
 /** Sparse texture overlays: they get no gouache treatment, and lossless encoding makes them smaller. */
 const UNTREATED_SETS = new Set(["papers"]);
@@ -52,7 +54,7 @@ async function createNoise(seed: string, { width, height }: Size, octaves: Noise
       .raw()
       .toBuffer();
     for (let index = 0; index < noise.length; index++) {
-      noise[index]! += (samples[index]! / 127.5 - 1) * amplitude;
+      noise[index] = getElement(noise, index) + (getElement(samples, index) / 127.5 - 1) * amplitude;
     }
   }
   return noise;
@@ -81,14 +83,14 @@ async function renderGouache(svgPath: string): Promise<Sharp> {
     for (let x = 0; x < width; x++) {
       const pixelIndex = y * width + x;
       // Clamping to the raster keeps the borders of full-bleed pictures opaque.
-      const sourceX = clampCoordinate(x + offsetsX[pixelIndex]! * SUPERSAMPLING_FACTOR, width);
-      const sourceY = clampCoordinate(y + offsetsY[pixelIndex]! * SUPERSAMPLING_FACTOR, height);
+      const sourceX = clampCoordinate(x + getElement(offsetsX, pixelIndex) * SUPERSAMPLING_FACTOR, width);
+      const sourceY = clampCoordinate(y + getElement(offsetsY, pixelIndex) * SUPERSAMPLING_FACTOR, height);
       const sourceOffset = (sourceY * width + sourceX) * CHANNEL_COUNT;
       const outputOffset = pixelIndex * CHANNEL_COUNT;
       for (let channel = 0; channel < COLOR_CHANNEL_COUNT; channel++) {
-        output[outputOffset + channel] = source[sourceOffset + channel]! + grain[pixelIndex]!;
+        output[outputOffset + channel] = getElement(source, sourceOffset + channel) + getElement(grain, pixelIndex);
       }
-      output[outputOffset + COLOR_CHANNEL_COUNT] = source[sourceOffset + COLOR_CHANNEL_COUNT]!;
+      output[outputOffset + COLOR_CHANNEL_COUNT] = getElement(source, sourceOffset + COLOR_CHANNEL_COUNT);
     }
   }
   return sharp(output, { raw: { width, height, channels: CHANNEL_COUNT } }).resize(
