@@ -1,4 +1,4 @@
-import { createDiff, type Diff, invertDiff } from "@/utils/records/diff";
+import { type Diff, invertDiff } from "@/utils/records/diff";
 import { rebaseUndoEntry } from "@/utils/records/undo";
 
 import { commitUncheckedEdit } from "./commit";
@@ -13,12 +13,7 @@ const STORAGE_FULL = { status: "aborted", reason: "storageFull" } as const;
 
 /** Reverts `diff` alone, keeping the edits made since. Its undo entry no longer changes anything, and is dropped. */
 function rollBackEdit(runtime: Runtime, diff: Diff): void {
-  const inverse = invertDiff(diff);
-  // Referring rows go first. A cascade would otherwise update, and so keep, a row that the same diff deletes.
-  for (const table of ["affirmations", "fulfillments", "items", "notebooks"] as const) {
-    const edit = createDiff({ [table]: inverse[table] });
-    commitUncheckedEdit(runtime, rebaseUndoEntry(runtime.store.getState().records, edit));
-  }
+  commitUncheckedEdit(runtime, rebaseUndoEntry(runtime.store.getState().records, invertDiff(diff)));
 }
 
 /**

@@ -3,6 +3,7 @@ import { resolveHemisphere } from "@/utils/almanac/hemisphere";
 import { createCoalescingQueue } from "@/utils/coalescing-queue";
 import { getAllowedBodies, planReminders } from "@/utils/daily/reminder-plan";
 import { dropInvalidatedPicks, setReminderTimes } from "@/utils/daily/stored-picks";
+import { findPhotoItem } from "@/utils/records/queries";
 import type { Hemisphere, Settings } from "@/utils/records/schema";
 import { buildWidgetPayload } from "@/utils/widgets/payload";
 
@@ -56,13 +57,23 @@ function hasSettingChanged(state: AppState, previous: AppState, names: readonly 
   return names.some((name) => state.settings[name] !== previous.settings[name]);
 }
 
-/** Runs on every store update, so it compares references. Removing a linked photo also changes the affirmations. */
+/** Replacing a photo always changes `orphanPhotoIds`, so a plain move skips the scan. */
+function hasLinkedPhotoChanged(state: AppState, previous: AppState): boolean {
+  if (state.orphanPhotoIds === previous.orphanPhotoIds) return false;
+  return [...state.records.affirmations.values()].some(
+    ({ photoItemId: id }) =>
+      findPhotoItem(state.records, id)?.assetRef !== findPhotoItem(previous.records, id)?.assetRef,
+  );
+}
+
+/** Runs on every store update, so it compares references. */
 function hasContentChanged(state: AppState, previous: AppState): boolean {
   return (
     state.publishRequestCount !== previous.publishRequestCount ||
     state.now.date !== previous.now.date ||
     state.now.timeZone !== previous.now.timeZone ||
     state.records.affirmations !== previous.records.affirmations ||
+    hasLinkedPhotoChanged(state, previous) ||
     hasSettingChanged(state, previous, CONTENT_SETTINGS) ||
     (state.dailyPicks !== previous.dailyPicks && selectDailyAffirmation(state) !== selectDailyAffirmation(previous))
   );

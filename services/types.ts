@@ -69,7 +69,7 @@ export interface PickedPhoto {
   readonly sizeBytes: number;
 }
 
-export type PickResult =
+type PickResult =
   | { readonly status: "picked"; readonly photos: readonly PickedPhoto[] }
   | { readonly status: "cancelled" | "denied" | "failed" };
 

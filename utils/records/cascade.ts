@@ -14,6 +14,12 @@ function findDependents<Row>(
   return ids.size === 0 ? [] : [...table.values()].filter((row) => ids.has(getForeignKey(row)));
 }
 
+/** Skips the rows that `changes` deletes, which a later update would bring back. */
+function appendChanges<Row>(changes: readonly Change<Row>[], cascaded: readonly Change<Row>[]): Change<Row>[] {
+  const deletedIds = getDeletedIds(changes);
+  return [...changes, ...cascaded.filter(({ id }) => !deletedIds.has(id))];
+}
+
 /** Extends `diff` with the changes that keep every reference valid after its deletes. */
 export function cascadeDeletes(records: Records, diff: Diff): Diff {
   const notebookIds = getDeletedIds(diff.notebooks);
@@ -22,7 +28,7 @@ export function cascadeDeletes(records: Records, diff: Diff): Diff {
   const cards = findDependents(records.items, getDeletedIds(diff.affirmations), (item) =>
     item.kind === "card" ? item.affirmationId : null,
   );
-  const items = [...diff.items, ...notebookItems.map(deleteRow), ...cards.map(deleteRow)];
+  const items = appendChanges(diff.items, [...notebookItems, ...cards].map(deleteRow));
 
   // An item that only moves between the board and the album keeps its links.
   const itemIds = new Set([...getDeletedIds(items), ...getDeletedIds(diff.fulfillments)]);
@@ -32,10 +38,13 @@ export function cascadeDeletes(records: Records, diff: Diff): Diff {
   return {
     notebooks: diff.notebooks,
     items,
-    affirmations: [...diff.affirmations, ...unlinked.map((row) => updateRow(row, { photoItemId: null }))],
-    fulfillments: [
-      ...diff.fulfillments,
-      ...detachedFulfillments.map((row) => updateRow(row, { item: { ...row.item, notebookId: null } })),
-    ],
+    affirmations: appendChanges(
+      diff.affirmations,
+      unlinked.map((row) => updateRow(row, { photoItemId: null })),
+    ),
+    fulfillments: appendChanges(
+      diff.fulfillments,
+      detachedFulfillments.map((row) => updateRow(row, { item: { ...row.item, notebookId: null } })),
+    ),
   };
 }

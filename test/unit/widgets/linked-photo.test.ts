@@ -1,7 +1,7 @@
 import { deleteItem, fulfillPhoto } from "@/services/board";
 import { commitEdit } from "@/services/commit";
 import { createEditContext } from "@/services/edit-context";
-import { importPhotos } from "@/services/photo-import";
+import { importPhotos, replacePhoto } from "@/services/photo-import";
 import { createPickedPhoto } from "@/test/support/memory-services";
 import { flushEffects, installApp, updateAffirmation } from "@/test/support/publishing-harness";
 import { buildAddNotebookEdit } from "@/utils/edits/notebooks";
@@ -26,12 +26,17 @@ beforeEach(async () => {
   await updateAffirmation(app, "line-000", { photoItemId: photo.id });
 });
 
-test("a peeled photo leaves the payload", async () => {
+test("a deleted photo leaves the payload", async () => {
   deleteItem(app, photo);
   expect(await getPublishedFileNames()).toEqual([""]);
 });
 
-test("a fulfilled photo stays with its line", async () => {
+test("a fulfilled photo stays with its affirmation", async () => {
   fulfillPhoto(app, photo);
   expect(await getPublishedFileNames()).toEqual([`${photo.assetRef}.thumbnail.jpg`]);
+});
+
+test("a replaced photo leaves the payload", async () => {
+  await replacePhoto(app, photo.id, createPickedPhoto());
+  expect(await getPublishedFileNames()).toEqual([`${getPhoto().assetRef}.thumbnail.jpg`]);
 });
