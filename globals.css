@@ -84,8 +84,8 @@
 }
 
 @theme static {
-  --color-sky-zenith: #14172b;
-  --color-sky-horizon: #353a63;
+  --color-sky-zenith: #0f1226;
+  --color-sky-horizon: #272b4f;
   --color-star: #f6f0dc;
   --color-cover-ochre: #b9926a;
   --color-cover-sage: #7e9585;

@@ -17,13 +17,22 @@ function preloadAssets(): void {
     .catch((error: unknown) => console.warn("preloadBundledAssets failed", error));
 }
 
+/**
+ * A browser clicks whatever is under a finger when it lifts, such as the menu that its long press has just opened.
+ * A phone sends the whole touch to the view on which it began.
+ */
+function suppressClickThrough(event: TouchEvent): void {
+  if (event.cancelable && event.target instanceof Element && event.target.closest("[inert]")) event.preventDefault();
+}
+
 /** Starts the runtime on the browser's stand-ins, and returns the app inside the workbench. */
 export function createBrowserApp(): ComponentType {
   const services = createBrowserServices();
   const runtime = { ...createRuntime(services), services };
   startRuntime(runtime);
   window.moonpress = createDevApi(runtime);
-  void window.moonpress.waitUntilLoaded().then(() => setTimeout(preloadAssets, PRELOAD_DELAY_MS));
+  void window.moonpress.waitUntilLoaded().then(() =>   document.addEventListener("touchend", suppressClickThrough);
+  setTimeout(preloadAssets, PRELOAD_DELAY_MS));
 
   return function BrowserApp(): ReactNode {
     return (

@@ -9,15 +9,11 @@ const RADIUS = 50;
 const HALO_RADIUS = 78;
 
 /** The larger seas as the northern hemisphere sees them. */
-const MARIA = [
-  { cx: -15, cy: -22, r: 13 },
-  { cx: -29, cy: 1, r: 11 },
-  { cx: 10, cy: -21, r: 8 },
-  { cx: 21, cy: -5, r: 9.5 },
-  { cx: 37, cy: -14, r: 4.5 },
-  { cx: -12, cy: 19, r: 7 },
-  { cx: 31, cy: 13, r: 5 },
-];
+const MARIA_PATH = [
+  "M-10-36C-22-38-33-29-37-18-44-8-43 6-35 13-33 22-24 26-19 20-13 28-1 24-4 14-3 6-14 5-15-2-10-6-3-7-4-14 2-21 0-33-10-36Z",
+  "M10-30C2-28 1-17 8-13 7-5 12 1 18 2 15 9 19 16 24 13 28 20 38 15 35 6 34-1 31-13 21-15 23-24 18-31 10-30Z",
+  "M35-22C30-21 31-12 37-11 43-12 41-22 35-22Z",
+].join("");
 
 /** Returns the outline of the lit part for the northern hemisphere: the limb, then the elliptical terminator. */
 function getLitPath(cycleFraction: number): string {
@@ -69,9 +65,7 @@ export function MoonDisc({ cycleFraction, size, hasHalo }: MoonDiscProps): React
         {cycleFraction > 0 && (
           <G clipPath={`url(#${id}lit)`}>
             <Circle r={RADIUS} fill={litColor} />
-            {MARIA.map((mare) => (
-              <Circle key={mare.cx} fill={unlitColor} opacity={0.08} {...mare} />
-            ))}
+            <Path d={MARIA_PATH} fill={unlitColor} opacity={0.09} />
           </G>
         )}
       </Svg>

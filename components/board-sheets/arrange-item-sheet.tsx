@@ -12,7 +12,7 @@ export function ArrangeItemSheet(): ReactNode {
   return (
     <RouteRecord table="items">
       {(item) => (
-        <Sheet title="Arrange">
+        <Sheet title="Arrange" isDimmed={false}>
           <ChoiceGrid columnCount={4}>
             {POSE_ACTIONS.map(({ label, icon, perform }) => (
               <Choice key={label} label={label} hasCaption onPress={() => perform(runtime, item)}>

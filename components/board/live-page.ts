@@ -18,6 +18,12 @@ export function createLiveItem({ id, x, y, width, height, rotation, scale, z }: 
   return { id, x, y, width, height, rotation, scale, z, isHeld: false };
 }
 
+/** At module level because, inside a hook, React Compiler would hoist the callback out of the worklet. */
+export function readLiveItems(items: LivePage["items"]): LiveItem[] {
+  "worklet";
+  return Object.values(items.get()).map((liveItem) => liveItem.get());
+}
+
 export function useLivePage(): LivePage {
   const items = useSharedValue<LiveItemsById>({});
   const selection = useSharedValue<HitTarget | null>(null);

@@ -16,7 +16,7 @@ import {
   type TouchSession,
 } from "@/utils/board/touch-session";
 
-import type { LivePage } from "./live-page";
+import { type LivePage, readLiveItems } from "./live-page";
 
 const LONG_PRESS_MS = 450;
 const TOUCH_SIZE_PT = 44;
@@ -98,7 +98,7 @@ export function usePageGesture(options: PageGestureOptions): ManualGesture {
   const startGesture = (touch: Touch): ActiveGesture => {
     "worklet";
     const touchSize = TOUCH_SIZE_PT / pageScale;
-    const targets = Object.values(items.get()).map((liveItem) => liveItem.get());
+    const targets = readLiveItems(items);
     const selected = selection.get();
     const isHandle = selected !== null && isOnHandle(selected, touch, touchSize);
     const hit = isHandle ? selected : findTargetAt(targets, touch, touchSize);
@@ -117,7 +117,6 @@ export function usePageGesture(options: PageGestureOptions): ManualGesture {
   };
 
   return Gesture.Manual()
-    .withTestId("page-gesture")
     .shouldCancelWhenOutside(false)
     .onTouchesDown((event, manager) => {
       "worklet";

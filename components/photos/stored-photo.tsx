@@ -6,10 +6,16 @@ import { usePhotoUri } from "@/hooks/use-photos";
 import { useRuntime } from "@/hooks/use-runtime";
 import type { PhotoVariant } from "@/utils/photo-files";
 
-/** The gap where a file is missing. It asks for a retry when the photo directory changes, as after a restore. */
+/** The gap where a file is missing. It asks for a retry after each photo transaction, since a restore may bring the file back. */
 function MissingPhoto({ onRetry }: { readonly onRetry: () => void }): ReactNode {
-  const { photoStore } = useRuntime().services;
-  useEffect(() => photoStore.subscribe(onRetry), [photoStore, onRetry]);
+  const { store } = useRuntime();
+  useEffect(
+    () =>
+      store.subscribe((state, previous) => {
+        if (state.pendingPhotoIds.length < previous.pendingPhotoIds.length) onRetry();
+      }),
+    [store, onRetry],
+  );
   return (
     <View testID="missing-photo" className="absolute inset-0 items-center justify-center overflow-hidden bg-item-muted">
       <View className="absolute inset-[6%] border border-dashed border-input" />

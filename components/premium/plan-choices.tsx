@@ -9,9 +9,9 @@ import type { PlanKind } from "@/utils/records/schema";
 const PLAN_KINDS: readonly PlanKind[] = ["monthly", "yearly", "lifetime"];
 
 export const PLAN_TEXTS: Record<PlanKind, { readonly name: string; readonly terms: string }> = {
-  monthly: { name: "Monthly", terms: "Renews every month until you cancel in your store account." },
-  yearly: { name: "Yearly", terms: "Renews every year until you cancel in your store account." },
-  lifetime: { name: "Lifetime", terms: "One payment, with nothing to renew or cancel later on." },
+  monthly: { name: "Monthly", terms: "Renews every month until you cancel." },
+  yearly: { name: "Yearly", terms: "Renews every year until you cancel." },
+  lifetime: { name: "Lifetime", terms: "One payment, with nothing to renew." },
 };
 
 interface PlanChoicesProps {

@@ -61,14 +61,17 @@ function PurchasePanel(): ReactNode {
       <AppText variant="caption" tone="muted" className="text-center">
         {PLAN_TEXTS[selectedPlan].terms}
       </AppText>
-      <Button
-        variant="link"
-        label="Restore purchases"
-        isBusy={pendingCall === "restore"}
-        disabled={pendingCall !== null}
-        onPress={() => void trackCall(restorePurchases(runtime))}
-        className="-my-2"
-      />
+      <View className="-mx-4 -my-2 flex-row flex-wrap justify-center">
+        <Button
+          variant="link"
+          label="Restore purchases"
+          isBusy={pendingCall === "restore"}
+          disabled={pendingCall !== null}
+          onPress={() => void trackCall(restorePurchases(runtime))}
+        />
+        <Button variant="link" label="Privacy" onPress={() => router.navigate("/privacy")} />
+        <Button variant="link" label="Terms" onPress={() => router.navigate("/terms")} />
+      </View>
     </>
   );
 }
@@ -83,10 +86,6 @@ export function PremiumSheet(): ReactNode {
       </AppText>
       <PremiumPreview />
       <LimitsTable highlightedLimit={isLimitName(params.limit) ? params.limit : undefined} />
-      <View className="-my-3 flex-row flex-wrap justify-center">
-        <Button variant="link" label="Privacy" onPress={() => router.navigate("/privacy")} />
-        <Button variant="link" label="Terms of use" onPress={() => router.navigate("/terms")} />
-      </View>
     </Sheet>
   );
 }

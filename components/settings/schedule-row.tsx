@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { type IconName, PressTarget, Row } from "@/components/ui";
 import { SwitchIndicator } from "@/components/ui/switch-indicator";
@@ -38,13 +37,10 @@ export function ScheduleRow({
   };
 
   return (
-    <Row icon={icon} label={label}>
-      <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
-        <TimePicker
-          label={timeLabel}
-          value={time}
-          onChange={(value) => updateSettings(runtime, { [timeField]: value })}
-        />
+    <Row
+      icon={icon}
+      label={label}
+      trailing={
         <PressTarget
           role="switch"
           aria-label={switchLabel}
@@ -54,7 +50,13 @@ export function ScheduleRow({
         >
           <SwitchIndicator isOn={isOn} />
         </PressTarget>
-      </View>
+      }
+    >
+      <TimePicker
+        label={timeLabel}
+        value={time}
+        onChange={(value) => updateSettings(runtime, { [timeField]: value })}
+      />
     </Row>
   );
 }

@@ -8,17 +8,20 @@ import { createRange } from "@/utils/array";
 import { createSeededRandom, getRandomBetween } from "@/utils/random";
 
 const SKY_SIZE = 900;
-const STAR_COUNT = 220;
+const STAR_COUNT = 260;
 
 const random = createSeededRandom(72);
 
-/** The exponents thin the stars out towards the horizon and make large ones rare. */
-const STARS = createRange(STAR_COUNT).map(() => ({
-  cx: random() * SKY_SIZE,
-  cy: random() ** 1.5 * SKY_SIZE,
-  r: 0.5 + random() ** 4 * 1.3,
-  opacity: getRandomBetween(random, 0.25, 0.9),
-}));
+/** Stars thin out and fade towards the horizon, where the text is, and large ones are rare. */
+const STARS = createRange(STAR_COUNT).map(() => {
+  const depth = random() ** 1.7;
+  return {
+    cx: random() * SKY_SIZE,
+    cy: depth * SKY_SIZE,
+    r: 0.5 + random() ** 4 * 1.3,
+    opacity: getRandomBetween(random, 0.4, 1) * (1 - depth) ** 2,
+  };
+});
 
 /** The starry ground of new-moon and full-moon nights. */
 export function NightSky(): ReactNode {

@@ -31,17 +31,24 @@ export function DailyAffirmation({ affirmation, isCompact }: DailyAffirmationPro
     if (isFocused) markDailyPickSeen(runtime);
   }, [runtime, isFocused, date, affirmation.id]);
 
+  const line = (
+    <UserText testID="daily-line" variant={isLarge ? "title" : "subtitle"} className="px-2 text-center">
+      {affirmation.text}
+    </UserText>
+  );
+
+  if (isCompact) {
+    return (
+      <View className="gap-3 py-4">
+        {line}
+        {photo && <PhotoPrint photo={photo} className="h-32" />}
+      </View>
+    );
+  }
   return (
-    <View className={isCompact ? "gap-2 py-4" : "grow justify-center gap-4 pb-2"}>
-      {photo && <PhotoPrint photo={photo} className={isCompact ? "h-32" : "max-h-96 min-h-44 grow"} />}
-      {!photo && !isCompact && (
-        <View className="items-center">
-          <GuidePortrait size={112} />
-        </View>
-      )}
-      <UserText testID="daily-line" variant={isLarge ? "title" : "subtitle"} className="px-2 text-center">
-        {affirmation.text}
-      </UserText>
+    <View className="grow items-center justify-center gap-4 pb-2">
+      {photo ? <PhotoPrint photo={photo} className="max-h-96 min-h-44 w-full grow" /> : <GuidePortrait size={112} />}
+      {line}
     </View>
   );
 }

@@ -22,13 +22,11 @@ export function SeasonSummary(): ReactNode {
   return (
     <View className="flex-row items-center gap-2 py-3">
       <View className="flex-1">
-        <View testID="micro-season">
-          <AppText accessibilityLanguage="ja" variant="subtitle" className="font-serif">
-            {kanji}
-          </AppText>
-          <AppText>{name}</AppText>
-        </View>
-        <SolarTermName testID="solar-term" index={termIndex} />
+        <AppText accessibilityLanguage="ja" variant="subtitle" className="font-serif">
+          {kanji}
+        </AppText>
+        <AppText>{name}</AppText>
+        <SolarTermName index={termIndex} />
       </View>
       <PressedFlower flowerId={getFlowerForTerm(termIndex, tier).id} height={80} />
     </View>

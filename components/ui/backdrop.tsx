@@ -1,13 +1,20 @@
 import type { ReactNode } from "react";
 
+import { mergeClasses } from "@/utils/class-names";
+
 import { FadeInView } from "./fade-in-view";
 
-/** Dims what lies behind a sheet or dialog. It reacts only to a touch that began on it, never to the long press that opened it. */
-export function Backdrop({ onPress }: { readonly onPress: () => void }): ReactNode {
+interface BackdropProps {
+  readonly isDimmed?: boolean;
+  readonly onPress: () => void;
+}
+
+/** Covers what lies behind a sheet or dialog. Only a touch that began on it counts, not the long press that opened it. */
+export function Backdrop({ isDimmed = true, onPress }: BackdropProps): ReactNode {
   return (
     <FadeInView
       aria-hidden
-      className="absolute inset-0 bg-backdrop"
+      className={mergeClasses("absolute inset-0", isDimmed && "bg-backdrop")}
       onStartShouldSetResponder={() => true}
       onResponderRelease={() => onPress()}
     />

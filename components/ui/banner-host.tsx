@@ -20,6 +20,9 @@ const BANNER_TIMEOUT_MS = 8000;
 /** Clears the tab bar, and the board's toolbar with its page controls. */
 const BOTTOM_OFFSET_PT = 108;
 
+const CARD_CLASSES =
+  "w-full max-w-120 flex-row flex-wrap items-center justify-end rounded-2xl border border-border bg-card py-1 pr-1 pl-3";
+
 const SAVE_FAILED_MESSAGE = "Your latest changes couldn't be saved. Storage may be full.";
 
 interface BannerCardProps extends Banner {
@@ -32,23 +35,38 @@ function BannerCard({ message, tone, action, onDismiss }: BannerCardProps): Reac
     onDismiss?.();
     action?.onPress();
   };
+  const button = action && <Button variant="link" label={action.label} onPress={handleAction} />;
 
+  if (tone === "error") {
+    return (
+      <FadeInView role="alert" offsetY={12} className={CARD_CLASSES} style={{ boxShadow: SHADOWS.floating }}>
+        <Icon name="alert" tone="destructive" />
+        <View className="flex-1 items-start">
+          <AppText variant="note" className="py-2 pl-3">
+            {message}
+          </AppText>
+          {button}
+        </View>
+        {onDismiss && <IconButton icon="close" label="Dismiss" tone="muted" onPress={onDismiss} />}
+      </FadeInView>
+    );
+  }
+  // A passing banner lets touches through to the page, except on its button.
   return (
     <FadeInView
       role="alert"
       offsetY={12}
-      className="w-full max-w-120 flex-row items-center gap-2 rounded-2xl border border-border bg-card py-1 pr-1 pl-3"
+      pointerEvents="box-none"
+      className={CARD_CLASSES}
       style={{ boxShadow: SHADOWS.floating }}
     >
-      {tone === "guide" && <GuidePortrait size={48} />}
-      {tone === "error" && <Icon name="alert" tone="destructive" />}
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText variant="note" className="py-2">
+      <View pointerEvents="none" className="min-w-[8rem] flex-1 flex-row items-center gap-2">
+        {tone === "guide" && <GuidePortrait size={44} />}
+        <AppText variant={tone === "guide" ? "caption" : "note"} className="flex-1 py-2">
           {message}
         </AppText>
-        {action && <Button variant="link" label={action.label} onPress={handleAction} className="px-0 pr-2" />}
       </View>
-      {onDismiss && <IconButton icon="close" label="Dismiss" tone="muted" onPress={onDismiss} />}
+      {button}
     </FadeInView>
   );
 }

@@ -24,6 +24,8 @@ interface RowProps {
   readonly hasChevron?: boolean;
   /** A value or control at the end of the row. It wraps under the label when text is large. */
   readonly children?: ReactNode;
+  /** A control that stays at the very end and never wraps. */
+  readonly trailing?: ReactNode;
 }
 
 /** The one row of settings, menus and fact lists. */
@@ -37,6 +39,7 @@ export function Row({
   disabled,
   hasChevron,
   children,
+  trailing,
 }: RowProps): ReactNode {
   const content = (
     <>
@@ -68,6 +71,7 @@ export function Row({
           children
         )}
       </View>
+      {trailing}
       {isChecked !== undefined && <SwitchIndicator isOn={isChecked} />}
       {hasChevron && <Icon name="chevronRight" size={16} tone="muted" />}
     </>

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { goBack } from "@/components/navigation/go-back";
@@ -7,6 +7,7 @@ import { goBack } from "@/components/navigation/go-back";
 import { Backdrop } from "./backdrop";
 import { FadeInView } from "./fade-in-view";
 import { IconButton } from "./icon-button";
+import { SHADOWS } from "./shadows";
 import { UserText } from "./user-text";
 
 const TOP_GAP_PT = 12;
@@ -15,19 +16,22 @@ interface SheetProps {
   readonly title: string;
   /** Stays above the keyboard while the content scrolls. */
   readonly footer?: ReactNode;
+  /** False keeps the screen behind in full view, for a sheet that changes it. */
+  readonly isDimmed?: boolean;
   readonly children?: ReactNode;
 }
 
 /** The frame of every route in app/(sheets). */
-export function Sheet({ title, footer, children }: SheetProps): ReactNode {
+export function Sheet({ title, footer, isDimmed, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   return (
     <KeyboardAvoidingView
       behavior="padding"
       className="flex-1 justify-end"
       style={{ paddingTop: insets.top + TOP_GAP_PT }}
     >
-      <Backdrop onPress={goBack} />
+      <Backdrop isDimmed={isDimmed} onPress={goBack} />
       <FadeInView
         role="dialog"
         aria-modal
@@ -35,10 +39,10 @@ export function Sheet({ title, footer, children }: SheetProps): ReactNode {
         onAccessibilityEscape={goBack}
         offsetY={32}
         className="w-full max-w-140 shrink self-center rounded-t-3xl bg-background"
-        style={{ paddingBottom: insets.bottom }}
+        style={{ paddingBottom: insets.bottom, boxShadow: SHADOWS.floating }}
       >
         <View className="flex-row items-center gap-2 pt-3 pr-2 pb-1 pl-5">
-          <UserText isTitle role="heading" variant="subtitle" numberOfLines={2} className="flex-1">
+          <UserText isTitle role="heading" variant="subtitle" maxFontSizeMultiplier={1.5} className="flex-1">
             {title}
           </UserText>
           <IconButton icon="close" label="Close" tone="muted" onPress={goBack} />
@@ -51,7 +55,17 @@ export function Sheet({ title, footer, children }: SheetProps): ReactNode {
         >
           {children}
         </ScrollView>
-        {footer && <View className="gap-2 px-4 pt-2 pb-4">{footer}</View>}
+        {footer && (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            className="shrink-0 grow-0"
+            style={{ maxHeight: windowHeight / 2 }}
+            contentContainerClassName="gap-2 px-4 pt-2 pb-4"
+          >
+            {footer}
+          </ScrollView>
+        )}
       </FadeInView>
     </KeyboardAvoidingView>
   );

@@ -57,7 +57,7 @@ export function TextField({ label, maxCharacters, className, ...props }: TextFie
         className={mergeClasses(
           "py-3 text-[1.25rem]",
           fontClass,
-          props.multiline && "min-h-28",
+          props.multiline && "min-h-28 resize-none",
           errorMessage !== null && "border-destructive focus:border-destructive",
           className,
         )}

@@ -16,7 +16,7 @@ import type { Notebook } from "@/utils/records/schema";
 
 /** Shares of the screen that the lock screen's clock and widgets, and its bottom controls, take. */
 export const CLOCK_HEIGHT_FRACTION = 0.29;
-const CONTROLS_HEIGHT_FRACTION = 0.115;
+const CONTROLS_HEIGHT_FRACTION = 0.1;
 const CONTENT_WIDTH_FRACTION = 0.88;
 
 /** The caption's largest size, in the units of text-layout.ts. */

@@ -2,7 +2,7 @@ import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 import type { Size } from "./page";
 
-export const TEXT_FONT_SIZE = 23;
+const TEXT_FONT_SIZE = 23;
 export const TEXT_LINE_HEIGHT_EM = 1.4;
 export const TEXT_PADDING = 15;
 
