@@ -6,7 +6,7 @@ const commonConfig = {
 
 function createPlatformProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const caller = { name: "metro", bundler: "metro", platform };
+  const caller = { name: "metro", bundler: "metro", platform, supportsReactCompiler: true };
   return {
     ...commonConfig,
     displayName: platform,
@@ -18,7 +18,7 @@ function createPlatformProject(platform) {
       "/node_modules/@react-native/babel-preset/",
     ],
     resolver: "react-native-worklets/jest/resolver",
-    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/platform-setup.ts"],
     testMatch: ["<rootDir>/test/{device,screens}/**/*.test.{ts,tsx}"],
   };
 }

@@ -45,8 +45,17 @@ export async function createTouchscreen(page: Page) {
 
 export async function longPress(locator: Locator) {
   const page = locator.page();
+  await locator.hover();
   const touchscreen = await createTouchscreen(page);
   await touchscreen.press({ id: 0, ...(await getCenter(locator)) });
   await page.waitForTimeout(LONG_PRESS_MS);
+  await touchscreen.release();
+}
+
+/** Drags one finger from `start` by the given offset. */
+export async function dragFinger(page: Page, start: { x: number; y: number }, deltaX: number, deltaY: number) {
+  const touchscreen = await createTouchscreen(page);
+  await touchscreen.press({ id: 0, ...start });
+  await touchscreen.move([{ id: 0, x: start.x + deltaX, y: start.y + deltaY }]);
   await touchscreen.release();
 }
