@@ -31,8 +31,8 @@ export function createBrowserApp(): ComponentType {
   const runtime = { ...createRuntime(services), services };
   startRuntime(runtime);
   window.moonpress = createDevApi(runtime);
-  void window.moonpress.waitUntilLoaded().then(() =>   document.addEventListener("touchend", suppressClickThrough);
-  setTimeout(preloadAssets, PRELOAD_DELAY_MS));
+  document.addEventListener("touchend", suppressClickThrough);
+  void window.moonpress.waitUntilLoaded().then(() => setTimeout(preloadAssets, PRELOAD_DELAY_MS));
 
   return function BrowserApp(): ReactNode {
     return (
