@@ -1,4 +1,3 @@
-const { getDefaultConfig } = require("expo/metro-config");
-const { withUniwindConfig } = require("uniwind/metro");
+const { createMetroConfig } = require("./metro.base");
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), { cssEntryFile: "./globals.css" });
+module.exports = createMetroConfig(__dirname);

@@ -1,9 +1,3 @@
-const path = require("node:path");
-const { getDefaultConfig } = require("expo/metro-config");
-const { withUniwindConfig } = require("uniwind/metro");
+const { createMetroConfig } = require("../metro.base");
 
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.dirname(__dirname)];
-
-// Uniwind resolves cssEntryFile from the working directory, which is the repository root.
-module.exports = withUniwindConfig(config, { cssEntryFile: "./globals.css" });
+module.exports = createMetroConfig(__dirname);
