@@ -6,6 +6,7 @@ import { createRuntime } from "@/services/runtime";
 
 import { createDevApi } from "./dev-api";
 import { createBrowserServices } from "./services";
+import { installTouchBehavior } from "./touch-behavior";
 import { Workbench } from "./workbench/workbench";
 
 /** Leaves the network to the first screen. */
@@ -17,21 +18,13 @@ function preloadAssets(): void {
     .catch((error: unknown) => console.warn("preloadBundledAssets failed", error));
 }
 
-/**
- * A browser clicks whatever is under a finger when it lifts, such as the menu that its long press has just opened.
- * A phone sends the whole touch to the view on which it began.
- */
-function suppressClickThrough(event: TouchEvent): void {
-  if (event.cancelable && event.target instanceof Element && event.target.closest("[inert]")) event.preventDefault();
-}
-
 /** Starts the runtime on the browser's stand-ins, and returns the app inside the workbench. */
 export function createBrowserApp(): ComponentType {
   const services = createBrowserServices();
   const runtime = { ...createRuntime(services), services };
   startRuntime(runtime);
   window.moonpress = createDevApi(runtime);
-  document.addEventListener("touchend", suppressClickThrough);
+  installTouchBehavior();
   void window.moonpress.waitUntilLoaded().then(() => setTimeout(preloadAssets, PRELOAD_DELAY_MS));
 
   return function BrowserApp(): ReactNode {

@@ -1,7 +1,6 @@
 import { useShallow } from "zustand/react/shallow";
 
 import { resolveHemisphere } from "@/utils/almanac/hemisphere";
-import { getMoonEvent } from "@/utils/almanac/night";
 import type { ZonedTime } from "@/utils/date";
 import type { DeviceLocale } from "@/utils/date-format";
 import type { Hemisphere } from "@/utils/records/schema";
@@ -11,10 +10,6 @@ import { useAppStore, useRuntime } from "./use-runtime";
 /** Changes at midnight and on a change of zone, not on each minute. */
 export function useToday(): Pick<ZonedTime, "date" | "timeZone"> {
   return useAppStore(useShallow(({ now }) => ({ date: now.date, timeZone: now.timeZone })));
-}
-
-export function useMoonEvent(): "new" | "full" | null {
-  return getMoonEvent(useToday());
 }
 
 export function useLocale(): DeviceLocale {

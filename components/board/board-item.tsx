@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, type ReactNode, useEffect } from "react";
+import { memo, type ReactNode, type SyntheticEvent, useEffect } from "react";
 import type { AccessibilityActionEvent, PointerEvent } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
@@ -65,9 +65,10 @@ export const BoardItemView = memo(function BoardItemView({
     else openItemMenu(id);
   };
 
-  // A keyboard or switch sends a click with no click count. Fingers and mice go through the page's gesture.
+  // Keys bypass the page's gesture, which would read Enter as a tap. They send a click with no click count.
   const keyboardProps = {
     focusable: true,
+    onKeyDownCapture: (event: SyntheticEvent): void => event.stopPropagation(),
     onClick: ({ nativeEvent }: PointerEvent): void => {
       if (!nativeEvent.detail && !nativeEvent.pointerType) openItemMenu(id);
     },

@@ -5,7 +5,8 @@ import type { ReactNode } from "react";
 
 import { SkyScope } from "@/components/theme/sky-scope";
 import { BottomBar, BottomBarItem, type IconName } from "@/components/ui";
-import { useMoonEvent } from "@/hooks/use-today";
+import { useToday } from "@/hooks/use-today";
+import { getMoonEvent } from "@/utils/almanac/night";
 
 import { renderScreenLayout } from "./focus-boundary";
 
@@ -19,11 +20,12 @@ const TABS: readonly { name: string; title: string; icon: IconName }[] = [
 
 function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const activeName = state.routes[state.index]?.name;
-  const isMoonDay = useMoonEvent() !== null;
+  const today = useToday();
+  const isUnderSky = activeName === "today" && getMoonEvent(today) !== null;
   const segments: readonly string[] = useSegments();
   return (
-    <SkyScope isEnabled={isMoonDay && activeName === "today"}>
-      {isMoonDay && segments.includes("today") && <StatusBar style="light" />}
+    <SkyScope isEnabled={isUnderSky}>
+      {isUnderSky && segments.includes("today") && <StatusBar style="light" />}
       <BottomBar role="tablist">
         {TABS.map(({ name, title, icon }) => (
           <BottomBarItem

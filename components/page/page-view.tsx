@@ -33,6 +33,15 @@ export function PageView({ notebook, pageScale, children }: PageProps & { readon
   );
 }
 
+function StaticItem({ item, pageScale }: { readonly item: BoardItem; readonly pageScale: number }): ReactNode {
+  const boxShadow = hasShadow(item.kind) ? SHADOWS.resting : undefined;
+  return (
+    <View style={{ ...getItemLayout(item, pageScale), transform: getPoseTransform(item, pageScale), boxShadow }}>
+      <ScaledItemContent item={item} pageScale={pageScale} />
+    </View>
+  );
+}
+
 /** A page that cannot be touched. `items` are ordered from back to front. */
 export function StaticPage({
   items,
@@ -43,16 +52,7 @@ export function StaticPage({
     <View aria-hidden pointerEvents="none">
       <PageView notebook={notebook} pageScale={pageScale}>
         {items.map((item) => (
-          <View
-            key={item.id}
-            style={[
-              getItemLayout(item, pageScale),
-              { transform: getPoseTransform(item, pageScale) },
-              hasShadow(item.kind) && { boxShadow: SHADOWS.resting },
-            ]}
-          >
-            <ScaledItemContent item={item} pageScale={pageScale} />
-          </View>
+          <StaticItem key={item.id} item={item} pageScale={pageScale} />
         ))}
       </PageView>
     </View>

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { AppText, IconButton, PressTarget, UserText } from "@/components/ui";
@@ -13,6 +13,8 @@ import { NotebookCover } from "./notebook-cover";
 export function NotebookTile({ notebook, width }: { readonly notebook: Notebook; readonly width: number }): ReactNode {
   const { id, title } = notebook;
   const items = useNotebookItems(id);
+  // The cover's items draw in a later, interruptible render, so the shelf responds before they are there.
+  const coverItems = useDeferredValue(getPageItems(items, 0), []);
   const photoCount = formatCount(getPhotos(items).length, "photo");
   const openMenu = (): void => router.navigate({ pathname: "/notebook-menu", params: { id } });
 
@@ -23,7 +25,7 @@ export function NotebookTile({ notebook, width }: { readonly notebook: Notebook;
         onPress={() => router.navigate({ pathname: "/notebook/[id]", params: { id } })}
         onLongPress={openMenu}
       >
-        <NotebookCover notebook={notebook} items={getPageItems(items, 0)} width={width} />
+        <NotebookCover notebook={notebook} items={coverItems} width={width} />
         <UserText isTitle className="pt-2">
           {title}
         </UserText>

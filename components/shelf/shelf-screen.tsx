@@ -35,7 +35,7 @@ export function ShelfScreen(): ReactNode {
     <Screen>
       <GridList
         sections={[{ cells: getSortedNotebooks(notebooks) }]}
-        renderCell={(notebook, width) => <NotebookTile notebook={notebook} width={width} />}
+        renderCell={(notebook, width) => <NotebookTile key={notebook.id} notebook={notebook} width={width} />}
         header={<TabHeader title="Shelf" action={{ icon: "add", label: "New notebook", onPress: openNewNotebook }} />}
         footer={<AdBanner />}
       />

@@ -6,8 +6,9 @@ import { SkyScope } from "@/components/theme/sky-scope";
 import { Button, EmptyView, RowGroup, ScrollScreen, TabHeader } from "@/components/ui";
 import { useGuideMessage } from "@/hooks/use-records";
 import { useAppStore } from "@/hooks/use-runtime";
-import { useLocale, useMoonEvent, useToday } from "@/hooks/use-today";
+import { useLocale, useToday } from "@/hooks/use-today";
 import { selectDailyAffirmation } from "@/services/daily-pick";
+import { getMoonEvent } from "@/utils/almanac/night";
 import { formatDate } from "@/utils/date-format";
 
 import { DailyAffirmation } from "./daily-affirmation";
@@ -21,9 +22,9 @@ function openFirstAffirmation(): void {
 }
 
 export function TodayScreen(): ReactNode {
-  const { date } = useToday();
+  const today = useToday();
   const locale = useLocale();
-  const moonEvent = useMoonEvent();
+  const moonEvent = getMoonEvent(today);
   const affirmation = useAppStore(selectDailyAffirmation);
   const emptyMessage = useGuideMessage("emptyToday");
 
@@ -32,7 +33,7 @@ export function TodayScreen(): ReactNode {
       <ScrollScreen>
         <TabHeader
           title="Today"
-          subtitle={formatDate(date, locale, "weekday")}
+          subtitle={formatDate(today.date, locale, "weekday")}
           action={{ icon: "edit", label: "Affirmations", onPress: () => router.navigate("/affirmations") }}
         />
         {moonEvent !== null && <MoonPrompt event={moonEvent} />}

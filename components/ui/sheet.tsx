@@ -59,8 +59,8 @@ export function Sheet({ title, footer, isDimmed, children }: SheetProps): ReactN
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            className="shrink-0 grow-0"
-            style={{ maxHeight: windowHeight / 2 }}
+
+            style={{ flexGrow: 0, flexShrink: 0, maxHeight: windowHeight / 2 }}
             contentContainerClassName="gap-2 px-4 pt-2 pb-4"
           >
             {footer}

@@ -16,7 +16,6 @@
   min-width: 0;
   /* Clips descendants, and makes the frame the containing block of fixed-position ones. */
   contain: strict;
-  background: var(--color-background);
 }
 
 /* Equal to WIDE_WINDOW_QUERY in workbench.tsx. The widest upright tablet is 1032 px. */
