@@ -8,6 +8,9 @@
 @theme {
   /* Spacing is fixed while type is in rem, so larger text does not also widen the gutters. */
   --spacing: 4px;
+  --radius-xl: 12px;
+  --radius-2xl: 16px;
+  --radius-3xl: 24px;
   --font-serif: "NotoSerifJP";
   --font-handwriting: "KleeOne";
   --font-handwriting-japanese: "KleeOneJapanese";

@@ -28,7 +28,7 @@ export function AffirmationList({
         <View className="px-4 pb-3">
           <Input
             aria-label="Search"
-            placeholder="Search your lines"
+            placeholder="Search"
             value={query}
             onChangeText={setQuery}
             returnKeyType="search"

@@ -94,11 +94,11 @@ export function AffirmationSheet(): ReactNode {
         notebookId={notebookId}
         onChange={(photoItemId) => setDraft((current) => ({ ...current, photoItemId }))}
       />
-      <RowGroup>
+      <RowGroup footer={draft.important ? "Your mornings will show starred lines only." : undefined}>
         <Row
           icon="star"
           label="Most important"
-          description="Starred lines lead your mornings"
+
           isChecked={draft.important}
           onPress={() => setDraft({ ...draft, important: !draft.important })}
         />

@@ -22,7 +22,7 @@ export function AlbumTile({ fulfillment, locale, width }: AlbumTileProps): React
   return (
     <PressTarget
       testID="album-entry"
-      aria-label={`${caption ?? "A wish"}, came true on ${date}, ${getFlowerById(flowerId).name}`}
+      aria-label={`${caption ?? "A wish"}, ${date}, ${getFlowerById(flowerId).name}`}
       onPress={() => router.navigate({ pathname: "/fulfillment", params: { id } })}
       className="self-stretch rounded-2xl bg-card p-3"
       style={{ width }}

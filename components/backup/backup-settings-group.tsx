@@ -17,18 +17,17 @@ export function BackupSettingsGroup(): ReactNode {
     router.navigate("/backup");
   }
 
+  const status = lastBackupAt === null ? "No backup yet" : `Last backup: ${formatTimestamp(lastBackupAt)}`;
   return (
-    <RowGroup title="Backup" footer="Your wishes live only on this phone. A backup file takes them to a new one.">
-      <Row
-        icon="share"
-        label="Save a backup"
-        description={lastBackupAt === null ? "No backup yet" : `Last backup: ${formatTimestamp(lastBackupAt)}`}
-        onPress={startBackup}
-      />
+    <RowGroup
+      title="Backup"
+      footer={`${status}. Your wishes live only on this phone, and a backup file takes them to a new one.`}
+    >
+      <Row icon="share" label="Save a backup" onPress={startBackup} />
       <Row
         icon="download"
         label="Restore a backup"
-        description={isPicking ? "Opening the file…" : "Adds to what is here"}
+        description={isPicking ? "Opening the file…" : undefined}
         disabled={isPicking}
         onPress={pickBackup}
       />

@@ -16,7 +16,10 @@ import { submitBoardEdit } from "./submit-edit";
 
 const GRID_LAYOUTS: Record<ArtKind, { columnCount: number; imageStyle: ImageStyle }> = {
   picture: { columnCount: 3, imageStyle: { width: "100%", aspectRatio: PICTURE_ASPECT_RATIO, borderRadius: 10 } },
-  tape: { columnCount: 5, imageStyle: { width: "140%", height: 52, transform: [{ rotate: "-35deg" }] } },
+  tape: {
+    columnCount: 5,
+    imageStyle: { width: 72, height: 52, marginHorizontal: -16, transform: [{ rotate: "-35deg" }] },
+  },
   sticker: { columnCount: 4, imageStyle: { width: "100%", height: 60 } },
 };
 

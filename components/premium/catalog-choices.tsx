@@ -60,7 +60,7 @@ function CatalogChoices<Name extends CatalogLimit>({
 export function PaperSwatch({ kind }: { readonly kind: BackgroundKind }): ReactNode {
   return (
     <View className="h-18 w-full overflow-hidden rounded-xl border border-border">
-      <View className="h-24 w-80">
+      <View className="absolute h-24 w-80">
         <Paper kind={kind} />
       </View>
     </View>

@@ -21,17 +21,22 @@ export function NotebookTile({ notebook, width }: { readonly notebook: Notebook;
   return (
     <View style={{ width }}>
       <PressTarget
-        aria-label={`${title}, ${photoCount}`}
+        className="flex-col-reverse"
         onPress={() => router.navigate({ pathname: "/notebook/[id]", params: { id } })}
         onLongPress={openMenu}
       >
-        <NotebookCover notebook={notebook} items={coverItems} width={width} />
-        <UserText isTitle className="pt-2">
-          {title}
-        </UserText>
-        <AppText variant="caption" tone="muted" className="pr-9">
-          {photoCount}
-        </AppText>
+        {/* Reversed, so that screen readers meet the title first. */}
+        <View>
+          <UserText isTitle className="pt-2">
+            {title}
+          </UserText>
+          <AppText variant="caption" tone="muted" className="pr-9">
+            {photoCount}
+          </AppText>
+        </View>
+        <View role="img" aria-label="Cover">
+          <NotebookCover notebook={notebook} items={coverItems} width={width} />
+        </View>
       </PressTarget>
       <IconButton
         icon="more"

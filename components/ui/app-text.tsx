@@ -13,10 +13,12 @@ export const TEXT_TONE_CLASSES = {
   onItem: "text-item-foreground",
 };
 
-const getTextClasses = cva("max-w-full", {
+const getTextClasses = cva("max-w-full min-w-0", {
   variants: {
     variant: {
-      display: "text-[2.125rem] leading-[2.75rem]",
+      // Screen titles are in px because their growth is capped, by maxFontSizeMultiplier, which a browser lacks.
+      display: "text-[34px] leading-[44px]",
+      barTitle: "text-[22px] leading-[32px]",
       title: "text-[1.75rem] leading-[2.5rem]",
       subtitle: "text-[1.375rem] leading-[2rem]",
       body: "text-[1.0625rem] leading-[1.5rem]",

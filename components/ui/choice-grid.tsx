@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
+import { clamp } from "@/utils/board/geometry";
 import { mergeClasses } from "@/utils/class-names";
 
 import { AppText } from "./app-text";
@@ -13,12 +14,14 @@ interface ChoiceGridProps {
 }
 
 export function ChoiceGrid({ columnCount, children }: ChoiceGridProps): ReactNode {
+  // Large text gets fewer columns, so that no caption breaks inside a word.
+  const scaledColumnCount = Math.round(columnCount / clamp(useWindowDimensions().fontScale, 1, 2));
   // Rounding down keeps the widths of a row from summing to more than 100% and wrapping early.
-  const width = `${Math.floor(10_000 / columnCount) / 100}%` as const;
+  const width = `${Math.floor(10_000 / scaledColumnCount) / 100}%` as const;
   return (
     <View className="-m-0.5 flex-row flex-wrap">
       {Children.map(children, (child) => (
-        <View className="p-0.5" style={{ width }}>
+        <View className="p-0.5 web:min-w-min" style={{ width }}>
           {child}
         </View>
       ))}

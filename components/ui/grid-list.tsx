@@ -50,7 +50,7 @@ export function GridList<Cell>({ sections, renderCell, header, footer }: GridLis
   // Cells are keyed by column, so a recycled row updates its views and does not remount them.
   const renderRow = ({ item: row }: { readonly item: GridRow<Cell> }): ReactElement =>
     row.type === "title" ? (
-      <AppText role="heading" aria-level={2} variant="subtitle" className="-mb-2 pt-4 font-serif">
+      <AppText role="heading" aria-level={2} variant="subtitle" className="pt-4 font-serif">
         {row.key}
       </AppText>
     ) : (

@@ -81,9 +81,8 @@ export function Row({
   return (
     <PressTarget
       role={isChecked === undefined ? "button" : "switch"}
-      aria-label={label}
+      aria-label={[label, description, typeof children === "string" && children].filter(Boolean).join(", ")}
       aria-checked={isChecked}
-      accessibilityHint={description}
       disabled={disabled}
       onPress={() => onPress()}
       className={ROW_CLASSES}

@@ -78,7 +78,9 @@ export function StackHeader({ title, children }: { readonly title: string; reado
       <UserText
         isTitle
         role="heading"
-        variant="subtitle"
+        variant="barTitle"
+        adjustsFontSizeToFit
+        minimumFontScale={0.7}
         numberOfLines={1}
         maxFontSizeMultiplier={1.5}
         className="flex-1"

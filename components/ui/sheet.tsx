@@ -42,7 +42,7 @@ export function Sheet({ title, footer, isDimmed, children }: SheetProps): ReactN
         style={{ paddingBottom: insets.bottom, boxShadow: SHADOWS.floating }}
       >
         <View className="flex-row items-center gap-2 pt-3 pr-2 pb-1 pl-5">
-          <UserText isTitle role="heading" variant="subtitle" maxFontSizeMultiplier={1.5} className="flex-1">
+          <UserText isTitle role="heading" variant="barTitle" maxFontSizeMultiplier={1.5} className="flex-1">
             {title}
           </UserText>
           <IconButton icon="close" label="Close" tone="muted" onPress={goBack} />

@@ -38,7 +38,7 @@ test("offline, the board, Today and the Almanac work, and Buy cannot reach the s
   await expect(page.getByTestId("ad-slot")).toHaveCount(0);
 
   await openTab(page, "Settings");
-  await getButton(page, "Moonpress Premium").click();
+  await getButton(page, /^Moonpress Premium/).click();
   await getButton(page, "Buy").click();
   await expect(page.getByText("Can't reach the store")).toBeVisible();
 });

@@ -23,7 +23,7 @@ export async function visitEveryScreen(page: Page, time: string, inspectScreen: 
       .click();
   }
 
-  async function visitButtons(...names: string[]) {
+  async function visitButtons(...names) {
     for (const name of names) {
       await getButton(page, name).first().click();
       await inspectAndLeave(name);
@@ -32,7 +32,7 @@ export async function visitEveryScreen(page: Page, time: string, inspectScreen: 
 
   await setClock(page, `2027-04-14T${time}:00+09:00`);
   await visitTabs("empty");
-  await visitButtons("Moonpress Premium", "Widgets and watch", "Privacy", "Terms of use");
+  await visitButtons(/^Moonpress Premium/, "Widgets and watch", "Privacy", "Terms of use");
   await openTab(page, "Today");
   await visitButtons("Affirmations");
 
