@@ -11,7 +11,7 @@ const config: KnipConfig = {
     "test/bench/jitless.ts",
   ],
   // Scripts and tests read these packages' files by path.
-  ignoreDependencies: ["@expo-google-fonts/klee-one", "@expo-google-fonts/noto-serif-jp", "tree-sitter-wasms"],
+  ignoreDependencies: ["@expo-google-fonts/klee-one", "@expo-google-fonts/noto-serif-jp", "konva"],
 };
 
 export default config;
