@@ -22,15 +22,15 @@ export function loadPlans(runtime: Runtime): Promise<readonly StorePlan[] | null
   return callBilling(runtime, (billing) => billing.getPlans());
 }
 
-/** A failed check keeps the cached entitlement, and so does an answer that a purchase has overtaken. */
+/** A failed check keeps the cached entitlement, and so does a response that predates a purchase. */
 export async function refreshEntitlement(runtime: Runtime): Promise<void> {
   const cached = runtime.store.getState().entitlement;
   const entitlement = await callBilling(runtime, (billing) => billing.getEntitlement());
   if (entitlement === null) return;
 
   const current = runtime.store.getState().entitlement;
-  const isOvertaken = current !== cached && current?.isPremium === true && !entitlement.isPremium;
-  if (!isOvertaken) runtime.store.setState({ entitlement });
+  const isStaleResponse = current !== cached && current?.isPremium === true && !entitlement.isPremium;
+  if (!isStaleResponse) runtime.store.setState({ entitlement });
 }
 
 async function runExclusiveCall(

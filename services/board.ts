@@ -1,4 +1,4 @@
-import { selectIsLocked, selectLastingBanner, selectOpenPage, selectTier } from "@/store/selectors";
+import { selectIsLocked, selectNonUndoBanner, selectOpenPage, selectTier } from "@/store/selectors";
 import type { Pose } from "@/utils/board/page";
 import { buildFulfillEdit } from "@/utils/edits/fulfillments";
 import { buildDeleteItemEdit, buildTransformItemEdit, type Destination } from "@/utils/edits/items";
@@ -88,7 +88,7 @@ export function fulfillPhoto(runtime: Runtime, photo: BoardItem): void {
 
 /** Clears what only makes sense while a board is open and unlocked. */
 export function resetBoardSession({ store }: Runtime): void {
-  store.setState((state) => ({ selectedItemId: null, exitingItem: null, banner: selectLastingBanner(state) }));
+  store.setState((state) => ({ selectedItemId: null, exitingItem: null, banner: selectNonUndoBanner(state) }));
 }
 
 export function setLocked(runtime: Runtime, notebookId: string, isLocked: boolean): void {

@@ -1,4 +1,4 @@
-import { selectLastingBanner, selectTier } from "@/store/selectors";
+import { selectNonUndoBanner, selectTier } from "@/store/selectors";
 import type { AppState } from "@/store/state";
 import { isUnlocked } from "@/utils/plan/catalogs";
 import { findExceededLimit, type LimitName } from "@/utils/plan/limits";
@@ -19,7 +19,7 @@ function applyToState(state: AppState, diff: Diff): Pick<AppState, "records" | "
   return {
     records: applyDiff(state.records, diff),
     orphanPhotoIds: isUnchanged ? state.orphanPhotoIds : [...remainingIds, ...releasedIds],
-    banner: selectLastingBanner(state),
+    banner: selectNonUndoBanner(state),
   };
 }
 

@@ -1,5 +1,5 @@
 import { hasPersistentChange } from "@/store/database";
-import { repairReferences } from "@/utils/records/repair";
+import { addPlaceholderNotebooks, repairReferences } from "@/utils/records/repair";
 
 import { deleteOrphanPhotos } from "./photo-cleanup";
 import type { Runtime } from "./runtime";
@@ -44,10 +44,14 @@ export function startAutosave(runtime: Runtime): Unsubscribe {
   });
 }
 
-/** Opens the app with the records in the store, after repairing their references. Unreadable values stay in storage. */
+/**
+ * Opens the app with the records in the store. Unreadable values stay in storage, and while a later launch may still
+ * read them, so do the references to their rows.
+ */
 export async function acceptLoadedState(runtime: Runtime): Promise<void> {
+  const repairRecords = runtime.database.hasUnreadableShards() ? addPlaceholderNotebooks : repairReferences;
   runtime.store.setState(({ records }) => ({
-    records: repairReferences(records),
+    records: repairRecords(records),
     loadStatus: "ready",
     loadFailure: null,
   }));

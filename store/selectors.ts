@@ -27,6 +27,6 @@ export function selectOpenPage(state: AppState, notebookId: string): number {
 }
 
 /** Returns the banner unless it offers to undo the last edit, an offer that ends with the next edit. */
-export function selectLastingBanner({ banner }: AppState): Banner | null {
+export function selectNonUndoBanner({ banner }: AppState): Banner | null {
   return banner?.isUndoOffer ? null : banner;
 }

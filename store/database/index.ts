@@ -1,5 +1,3 @@
-import { mergeRecords } from "@/utils/records/merge";
-
 import type { KeyValueStorage } from "../key-value-storage";
 import { EMPTY_PERSISTENT_STATE, type LoadFailure, type PersistentState } from "../state";
 import { runWithReadTimeout } from "./bounded-reader";
@@ -22,6 +20,8 @@ export interface Database {
   save(state: PersistentState): Promise<void>;
   /** Returns the state that a relaunch would load. */
   getStoredState(): PersistentState;
+  /** Returns whether the last load left shards that the next one will try again. */
+  hasUnreadableShards(): boolean;
   /** Returns the raw text of the values that failed validation, by key. */
   readQuarantinedValues(): Promise<Record<string, string>>;
 }
@@ -37,6 +37,7 @@ async function createEmptyStorageWriter(storage: KeyValueStorage): Promise<State
 export function createDatabase(storage: KeyValueStorage): Database {
   let writeState: StateWriter | null = null;
   let storedState = EMPTY_PERSISTENT_STATE;
+  let hasUnreadableShards = false;
   /** Null after a load that understood nothing, which leaves every key quarantined. */
   let quarantinedKeys: readonly string[] | null = [];
 
@@ -49,8 +50,8 @@ export function createDatabase(storage: KeyValueStorage): Database {
       writeState = createStateWriter(storage, result);
       storedState = result.shardedState.getState();
       quarantinedKeys = result.quarantinedKeys;
-      const state = { ...storedState, records: mergeRecords(storedState.records, result.recoveredRecords) };
-      return { state, failure: result.isDamaged ? "unreadable" : null };
+      hasUnreadableShards = result.retryShards.length > 0;
+      return { state: result.state, failure: result.isDamaged ? "unreadable" : null };
     },
 
     async save(state) {
@@ -60,6 +61,8 @@ export function createDatabase(storage: KeyValueStorage): Database {
     },
 
     getStoredState: () => storedState,
+
+    hasUnreadableShards: () => hasUnreadableShards,
 
     readQuarantinedValues: () =>
       runWithReadTimeout(storage, async (reader) => {

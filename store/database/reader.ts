@@ -1,18 +1,20 @@
 import * as v from "valibot";
 
 import { parseJson } from "@/utils/json";
-import type { Records } from "@/utils/records/tables";
+import { mergeRecords } from "@/utils/records/merge";
 
+import type { PersistentState } from "../state";
 import type { BoundedReader } from "./bounded-reader";
 import { groupLatestKeys, parseKeys } from "./keys";
 import { MANIFEST_NAME, manifestSchema, newerManifestSchema, type ShardLocation } from "./manifest";
+import { FALLBACK_SETTINGS, mergeSettings } from "./recovered-settings";
 import { isCacheShard, isKnownShard, ShardedState } from "./sharded-state";
 
 /** What a load found in storage. */
 export interface Snapshot {
   readonly shardedState: ShardedState;
-  /** The rows of shards that an earlier launch could not read, and this one could. */
-  readonly recoveredRecords: Records;
+  /** The stored state, plus the shards that an earlier launch could not read and this one could. */
+  readonly state: PersistentState;
   /** Every key of the database, including those left by an interrupted save. */
   readonly allKeys: readonly string[];
   readonly highestGeneration: number;
@@ -32,16 +34,18 @@ interface ShardResult extends ShardLocation {
   readonly status: "valid" | "partlyValid" | "unreadable";
 }
 
+interface ReadResult {
+  readonly shardedState: ShardedState;
+  readonly shards: readonly ShardResult[];
+}
+
 /** Resolves with undefined when a chunk is unreadable or the text is malformed. */
 async function readJson(reader: BoundedReader, keys: readonly string[]): Promise<unknown> {
   const chunks = await Promise.all(keys.map((key) => reader.getItem(key)));
   return chunks.includes(null) ? undefined : parseJson(chunks.join(""));
 }
 
-async function readShards(
-  reader: BoundedReader,
-  locations: readonly ShardLocation[],
-): Promise<{ shardedState: ShardedState; shards: ShardResult[] }> {
+async function readShards(reader: BoundedReader, locations: readonly ShardLocation[]): Promise<ReadResult> {
   const values = await Promise.all(locations.map(({ keys }) => readJson(reader, keys)));
   const shardedState = new ShardedState();
   const shards = locations.map(({ name, keys }, index): ShardResult => {
@@ -53,6 +57,23 @@ async function readShards(
 
 function isValidShard({ status }: ShardResult): boolean {
   return status === "valid";
+}
+
+function mergeStates(current: ReadResult, retried: ReadResult): PersistentState {
+  const stored = current.shardedState.getState();
+  const recovered = retried.shardedState.getState();
+  const areSettingsUnreadable = current.shards.some(
+    ({ name, status }) => name === "settings" && status === "unreadable",
+  );
+  const areSettingsRecovered = retried.shards.some(
+    ({ name, status }) => name === "settings" && status !== "unreadable",
+  );
+  const settings = areSettingsUnreadable ? FALLBACK_SETTINGS : stored.settings;
+  return {
+    ...stored,
+    records: mergeRecords(stored.records, recovered.records),
+    settings: areSettingsRecovered ? mergeSettings(settings, recovered.settings) : settings,
+  };
 }
 
 export async function readSnapshot(reader: BoundedReader): Promise<Snapshot | "unavailable" | "newerVersion"> {
@@ -81,14 +102,16 @@ export async function readSnapshot(reader: BoundedReader): Promise<Snapshot | "u
   const isIntact = manifest !== null && !isManifestDamaged && invalidShardNames.length === 0;
   return {
     shardedState: current.shardedState,
-    recoveredRecords: retried.shardedState.getState().records,
+    state: mergeStates(current, retried),
     allKeys,
     highestGeneration: parsedKeys.reduce((max, { generation }) => Math.max(max, generation), 0),
     keysByShard: new Map(current.shards.filter(isValidShard).map(({ name, keys }) => [name, keys])),
     invalidShardNames,
     // After any read failure, an unlisted key may be the only copy of its rows, so none is treated as garbage.
     quarantinedKeys: (isIntact ? manifest.quarantinedKeys : allKeys).filter((key) => !validKeys.has(key)),
-    retryShards: allShards.filter(({ status }) => status === "unreadable").map(({ name, keys }) => ({ name, keys })),
+    retryShards: allShards
+      .filter(({ name, status }) => status === "unreadable" && !isCacheShard(name))
+      .map(({ name, keys }) => ({ name, keys })),
     isManifestCurrent: isIntact && retried.shards.every(({ status }) => status === "unreadable"),
     isDamaged: isManifestDamaged || !invalidShardNames.every(isCacheShard),
   };

@@ -57,7 +57,7 @@ export function planRestore(backup: BackupContents, local: Records, localFiles: 
   const copiedPhotoIds = new Set(copies.map(({ photoId }) => photoId));
   const includesSettings = countRows(local) === 0;
   return {
-    diff: buildInsertEdit(added),
+    diff: buildInsertEdit(local, added),
     copies,
     newPhotoIds,
     preview: {

@@ -1,19 +1,32 @@
 import { applyDiff, type Change, createDiff, deleteRow, insertRow, updateRow } from "./diff";
-import { findPhotoItem } from "./queries";
+import { findPhotoItem, type PhotoItem } from "./queries";
 import type { Notebook } from "./schema";
 import type { Records } from "./tables";
 
-const RECOVERED_NOTEBOOK_TITLE = "Recovered";
+/** No real notebook has this creation time. */
+const PLACEHOLDER_FIELDS = {
+  title: "Recovered",
+  backgroundKind: "grid",
+  createdAt: new Date(0).toISOString(),
+} as const;
 
-function buildMissingNotebooks({ notebooks, items }: Records): Change<Notebook>[] {
+/** A placeholder gives way to the real notebook when that is recovered, unless the user has renamed it. */
+export function isPlaceholderNotebook({ title, createdAt }: Notebook): boolean {
+  return title === PLACEHOLDER_FIELDS.title && createdAt === PLACEHOLDER_FIELDS.createdAt;
+}
+
+function buildPlaceholders(notebooks: Records["notebooks"], items: readonly PhotoItem[]): Change<Notebook>[] {
   const lastSortOrder = [...notebooks.values()].reduce((max, { sortOrder }) => Math.max(max, sortOrder), -1);
-  const missing = new Map<string, Notebook>();
-  items.forEach(({ notebookId: id, createdAt }) => {
-    if (notebooks.has(id) || missing.has(id)) return;
-    const sortOrder = lastSortOrder + 1 + missing.size;
-    missing.set(id, { id, title: RECOVERED_NOTEBOOK_TITLE, backgroundKind: "grid", createdAt, sortOrder });
-  });
-  return [...missing.values()].map(insertRow);
+  const missingIds = new Set(items.flatMap(({ notebookId: id }) => (id === null || notebooks.has(id) ? [] : id)));
+  return [...missingIds].map((id, index) =>
+    insertRow({ id, ...PLACEHOLDER_FIELDS, sortOrder: lastSortOrder + 1 + index }),
+  );
+}
+
+/** Gives every item a notebook and discards nothing, for records whose missing rows may still be recovered. */
+export function addPlaceholderNotebooks(records: Records): Records {
+  const items = [...records.items.values(), ...[...records.fulfillments.values()].map(({ item }) => item)];
+  return applyDiff(records, createDiff({ notebooks: buildPlaceholders(records.notebooks, items) }));
 }
 
 /**
@@ -23,7 +36,7 @@ function buildMissingNotebooks({ notebooks, items }: Records): Change<Notebook>[
 export function repairReferences(records: Records): Records {
   const { notebooks, items, affirmations, fulfillments } = records;
   const diff = createDiff({
-    notebooks: buildMissingNotebooks(records),
+    notebooks: buildPlaceholders(notebooks, [...items.values()]),
     items: [...items.values()]
       .filter((item) => fulfillments.has(item.id) || (item.kind === "card" && !affirmations.has(item.affirmationId)))
       .map(deleteRow),

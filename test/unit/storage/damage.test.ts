@@ -107,6 +107,26 @@ test("a retry after a transient failure loads everything", async () => {
   expect(runtime.store.getState()).toMatchObject({ loadStatus: "ready", records: library, settings });
 });
 
+test.each(["settings", "notebooks.0", "items.0", "affirmations.0", "fulfillments.0"])(
+  "continuing past a transient fault in %s alone loses nothing",
+  async (shardName) => {
+    const key = findShardKey(services.storage, shardName);
+    const value = services.storage.values.get(key);
+    damageShard(shardName);
+    await launchAndAccept();
+    await launchRuntime(services);
+    services.storage.values.set(key, value);
+    const state = await loadAppState();
+    expect(state.records).toEqual(library);
+    expect(state.settings).toEqual(settings);
+  },
+);
+
+test("unreadable settings keep affirmation text off the lock screen", async () => {
+  damageShard("settings");
+  expect((await launchAndAccept()).store.getState().settings.hideLockScreenText).toBe(true);
+});
+
 describe("after continuing past a fault that later passes", () => {
   beforeEach(async () => {
     const getItem = jest.spyOn(services.storage, "getItem").mockRejectedValue(new Error("I/O error"));
