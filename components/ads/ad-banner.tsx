@@ -1,10 +1,10 @@
+import { useIsFocused } from "expo-router";
 import { type ComponentType, type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { useAppStore, useRuntime } from "@/hooks/use-runtime";
 import type { AdSlot } from "@/services/types";
 import { selectTier } from "@/store/selectors";
-import { useIsFocused } from "expo-router";
 
 const LOAD_TIMEOUT_MS = 2000;
 

@@ -1,6 +1,7 @@
 import { type ComponentProps, type ComponentType, type ReactNode, useEffect } from "react";
 
 import { AppText, Button, Notice, ProgressBar, type Sheet } from "@/components/ui";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useRestorePicker } from "@/hooks/use-backup";
 import { useAppStore, useRuntime } from "@/hooks/use-runtime";
 import { dismissBackupJob } from "@/services/backup-job";
@@ -36,6 +37,7 @@ const OPERATION_TEXT = {
 };
 
 function Explanation({ children }: { readonly children: string }): ReactNode {
+  useAnnouncement(children);
   return (
     <AppText variant="note" tone="muted" aria-live="polite" className="px-1">
       {children}

@@ -65,7 +65,7 @@ export function BoardCanvas({ notebook, items, area, isLocked }: BoardCanvasProp
     <GestureDetector gesture={gesture}>
       <View collapsable={false} className="absolute inset-0 items-center justify-center">
         <PageView notebook={notebook} pageScale={pageScale}>
-          {/* Items stack by zIndex, so raising one does not change the order in which screen readers visit them. */}
+          {/* Items stack by zIndex, which the UI thread can change without a render. */}
           <View testID="board-page" collapsable={false} className="absolute inset-0">
             {sortByCreation(items).map((item) => (
               <BoardItemView

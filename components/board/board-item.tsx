@@ -80,8 +80,12 @@ export const BoardItemView = memo(function BoardItemView({
       accessible
       role="button"
       aria-label={getItemLabel(item, affirmations)}
-      accessibilityActions={[{ name: "activate" }, ...actions.map(({ label }) => ({ name: label, label }))]}
+      accessibilityActions={[
+        { name: "activate", label: "Open menu" },
+        ...actions.map(({ label }) => ({ name: label, label })),
+      ]}
       onAccessibilityAction={handleAccessibilityAction}
+      onAccessibilityTap={() => openItemMenu(id)}
       pointerEvents="box-only"
       style={[getItemLayout(item, pageScale), animatedStyle]}
       {...keyboardProps}

@@ -26,7 +26,7 @@ export interface ItemAction {
 }
 
 /** Plays the item's exit animation and offers the way back. */
-function announceExit(runtime: Runtime, item: BoardItem, banner: Banner): void {
+function startExitAnimation(runtime: Runtime, item: BoardItem, banner: Banner): void {
   const action = { label: "Put back", onPress: () => undoBoardEdit(runtime, item.notebookId) };
   runtime.store.setState({ exitingItem: item, banner: { ...banner, action, isUndoOffer: true } });
 }
@@ -48,7 +48,10 @@ const FULFILL: ItemAction = {
   icon: "flower",
   perform: (runtime, item) => {
     fulfillPhoto(runtime, item);
-    announceExit(runtime, item, { tone: "guide", message: selectGuide(runtime.store.getState()).messages.fulfilled });
+    startExitAnimation(runtime, item, {
+      tone: "guide",
+      message: selectGuide(runtime.store.getState()).messages.fulfilled,
+    });
   },
 };
 
@@ -72,7 +75,7 @@ const DELETE: ItemAction = {
   isDestructive: true,
   perform: (runtime, item) => {
     deleteItem(runtime, item);
-    announceExit(runtime, item, { tone: "info", message: `${ITEM_KIND_NAMES[item.kind]} peeled off.` });
+    startExitAnimation(runtime, item, { tone: "info", message: `${ITEM_KIND_NAMES[item.kind]} peeled off.` });
   },
 };
 

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText, IconButton } from "@/components/ui";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useRuntime } from "@/hooks/use-runtime";
 import { getLastOpenablePage, turnPage } from "@/services/board";
 
@@ -15,6 +16,8 @@ interface PageControlsProps {
 export function PageControls({ notebookId, page, usedPageCount, isLocked }: PageControlsProps): ReactNode {
   const runtime = useRuntime();
   const isLastPage = page >= getLastOpenablePage(usedPageCount, isLocked);
+  const pageLabel = `Page ${page + 1} of ${Math.max(usedPageCount, page + 1)}`;
+  useAnnouncement(pageLabel);
   return (
     <View className="flex-row items-center justify-center gap-2">
       <IconButton
@@ -25,7 +28,7 @@ export function PageControls({ notebookId, page, usedPageCount, isLocked }: Page
         onPress={() => turnPage(runtime, notebookId, -1)}
       />
       <AppText aria-live="polite" variant="caption" tone="muted" className="min-w-20 text-center">
-        {`Page ${page + 1} of ${Math.max(usedPageCount, page + 1)}`}
+        {pageLabel}
       </AppText>
       <IconButton
         icon="chevronRight"

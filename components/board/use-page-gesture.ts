@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { Gesture, type GestureTouchEvent, type ManualGesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -20,6 +21,8 @@ import { type LivePage, readLiveItems } from "./live-page";
 
 const LONG_PRESS_MS = 450;
 const TOUCH_SIZE_PT = 44;
+/** The iOS recognizer stays active after the system cancels its touches. */
+const MUST_END_AFTER_CANCEL = Platform.OS === "ios";
 const NO_POSE: Pose = { x: 0, y: 0, rotation: 0, scale: 1 };
 
 interface ActiveGesture {
@@ -46,7 +49,7 @@ interface PageGestureOptions extends PageGestureHandlers {
 
 /**
  * One gesture for the whole page, working from raw touches on the UI thread. With a detector per item, a second finger
- * outside the item would drag another one. React and storage hear nothing until the last finger lifts.
+ * outside the item would drag another one. React state and storage are not updated until the last finger lifts.
  */
 export function usePageGesture(options: PageGestureOptions): ManualGesture {
   const { livePage, isLocked, pageScale, pageOrigin, onItemRelease, onItemLongPress, onPaperTap, onSwipe } = options;
@@ -144,9 +147,11 @@ export function usePageGesture(options: PageGestureOptions): ManualGesture {
       }
       if (event.numberOfTouches === 0) manager.end();
     })
-    .onTouchesCancelled(() => {
+    .onTouchesCancelled((_event, manager) => {
       "worklet";
       const gesture = activeGesture.get();
-      if (gesture) finishGesture(gesture, "cancel");
+      if (gesture === null) return;
+      finishGesture(gesture, "cancel");
+      if (MUST_END_AFTER_CANCEL) manager.end();
     });
 }

@@ -2,6 +2,7 @@ import { useSegments } from "expo-router";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 
 import { SkyScope } from "@/components/theme/sky-scope";
 import { BottomBar, BottomBarItem, type IconName } from "@/components/ui";
@@ -18,19 +19,22 @@ const TABS: readonly { name: string; title: string; icon: IconName }[] = [
   { name: "settings", title: "Settings", icon: "sliders" },
 ];
 
+/** iOS has no accessibility trait for a tab. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const activeName = state.routes[state.index]?.name;
   const today = useToday();
-  const isUnderSky = activeName === "today" && getMoonEvent(today) !== null;
+  const hasSkyTheme = activeName === "today" && getMoonEvent(today) !== null;
   const segments: readonly string[] = useSegments();
   return (
-    <SkyScope isEnabled={isUnderSky}>
-      {isUnderSky && segments.includes("today") && <StatusBar style="light" />}
+    <SkyScope isEnabled={hasSkyTheme}>
+      {hasSkyTheme && segments.includes("today") && <StatusBar style="light" />}
       <BottomBar role="tablist">
         {TABS.map(({ name, title, icon }) => (
           <BottomBarItem
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={name === activeName}
             icon={icon}
             caption={title}

@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 
 import { goBack } from "@/components/navigation/go-back";
@@ -5,7 +6,6 @@ import { Button, Notice } from "@/components/ui";
 import { useIsPhotoMissing } from "@/hooks/use-photos";
 import { useRuntime } from "@/hooks/use-runtime";
 import type { PhotoItem } from "@/utils/records/queries";
-import { useNavigation } from "expo-router";
 
 import { pickAndReplacePhoto } from "./pick-photos";
 

@@ -8,6 +8,9 @@ import { MAX_SOURCE_PHOTO_BYTES } from "@/utils/photo-files";
 import { getCapacity } from "@/utils/plan/limits";
 import { formatCount } from "@/utils/text";
 
+/** Holds the id of the notebook that last opened the picker, across a restart of the app. */
+const PICK_TARGET_KEY = "moonpress/pick-target";
+
 const FAILURE_CAUSES: Record<PhotoFailureReason, string> = {
   empty: "the file is empty",
   tooLarge: `the file is too large (over ${MAX_SOURCE_PHOTO_BYTES / 1e6} MB)`,
@@ -59,12 +62,16 @@ export async function pickAndAddPhotos(runtime: Runtime, notebookId: string): Pr
   if (!checkCapacity(runtime, target)) return;
   const state = runtime.store.getState();
   const { remaining } = getCapacity(state.records, selectTier(state), target);
+  // A failed write only costs the recovery of an interrupted pick.
+  runtime.services.storage.setItem(PICK_TARGET_KEY, notebookId).catch(() => {});
   await addPhotos(runtime, notebookId, await openPicker(runtime, remaining));
 }
 
-/** Adds the photos of a pick that Android interrupted by restarting the app. */
+/** Adds the photos of a pick for this notebook that Android interrupted by restarting the app. */
 export async function addPendingPhotos(runtime: Runtime, notebookId: string): Promise<void> {
-  await addPhotos(runtime, notebookId, await runtime.services.photoPicker.recoverPendingPhotos());
+  const { storage, photoPicker } = runtime.services;
+  const targetId = await storage.getItem(PICK_TARGET_KEY).catch(() => null);
+  if (targetId === notebookId) await addPhotos(runtime, notebookId, await photoPicker.recoverPendingPhotos());
 }
 
 export async function pickAndReplacePhoto(runtime: Runtime, itemId: string): Promise<void> {

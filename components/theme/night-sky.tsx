@@ -23,7 +23,7 @@ const STARS = createRange(STAR_COUNT).map(() => {
   };
 });
 
-/** The starry ground of new-moon and full-moon nights. */
+/** The starry background of new-moon and full-moon nights. */
 export function NightSky(): ReactNode {
   const zenithColor = useThemeColor("sky-zenith");
   const horizonColor = useThemeColor("sky-horizon");

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
 
@@ -6,13 +7,13 @@ import { goBack } from "@/components/navigation/go-back";
 import { PhotoPrint } from "@/components/photos/photo-print";
 import { SkyScope } from "@/components/theme/sky-scope";
 import { AppText, Button, EmptyView, FadeInView, Screen, StackHeader, UserText } from "@/components/ui";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useGuideMessage, useRecord } from "@/hooks/use-records";
 import { useAppStore, useRuntime } from "@/hooks/use-runtime";
 import { fulfillPhoto, undoBoardEdit } from "@/services/board";
 import { getLinkedAffirmations, getPhotos, sortByCreation } from "@/utils/records/queries";
 import type { BoardItem } from "@/utils/records/schema";
 import { formatCount } from "@/utils/text";
-import { StatusBar } from "expo-status-bar";
 
 function WishStep({ photo, onNext }: { readonly photo: BoardItem; readonly onNext: () => void }): ReactNode {
   const runtime = useRuntime();
@@ -21,6 +22,7 @@ function WishStep({ photo, onNext }: { readonly photo: BoardItem; readonly onNex
   const affirmations = useAppStore((state) => state.records.affirmations);
   const fulfilledMessage = useGuideMessage("fulfilled");
   const caption = getLinkedAffirmations(affirmations, photo.id)[0]?.text ?? notebook?.title ?? "";
+  useAnnouncement(fulfillment ? fulfilledMessage : caption);
 
   return (
     <>
@@ -81,7 +83,7 @@ function ReviewSummary({ photos }: { readonly photos: readonly BoardItem[] }): R
   );
 }
 
-/** The full moon's walk through the open wishes, oldest first. The list is fixed when the walk starts. */
+/** The full-moon review of active photos, oldest first. The list is fixed on mount. */
 export function ReviewScreen(): ReactNode {
   const { store } = useRuntime();
   const [photos] = useState(() => sortByCreation(getPhotos(store.getState().records.items.values())));

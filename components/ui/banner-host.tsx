@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppStore, useRuntime } from "@/hooks/use-runtime";
 import { dismissBanner } from "@/services/messages";
 import { saveState } from "@/services/persistence";
@@ -30,7 +31,7 @@ interface BannerCardProps extends Banner {
 }
 
 function BannerCard({ message, tone, action, onDismiss }: BannerCardProps): ReactNode {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   const handleAction = (): void => {
     onDismiss?.();
     action?.onPress();
@@ -51,7 +52,7 @@ function BannerCard({ message, tone, action, onDismiss }: BannerCardProps): Reac
       </FadeInView>
     );
   }
-  // A passing banner lets touches through to the page, except on its button.
+  // A transient banner lets touches through to the page, except on its button.
   return (
     <FadeInView
       role="alert"

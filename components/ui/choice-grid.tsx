@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { clamp } from "@/utils/board/geometry";
+import { clamp } from "@/utils/math";
 import { mergeClasses } from "@/utils/class-names";
 
 import { AppText } from "./app-text";

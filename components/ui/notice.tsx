@@ -1,5 +1,7 @@
-import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
@@ -13,7 +15,7 @@ interface NoticeProps {
 
 /** An inline message beside the control that caused it. */
 export function Notice({ message, isError, children }: NoticeProps): ReactNode {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   const tone = isError ? "destructive" : "default";
   return (
     <View role="alert" className="gap-2 rounded-2xl bg-muted p-3">

@@ -19,7 +19,7 @@ interface ScreenProps {
   readonly children: ReactNode;
 }
 
-/** The ground of a screen: paper or sky, with the content in a column inside the safe area. */
+/** The background of a screen: paper or sky, with the content in a column inside the safe area. */
 export function Screen({ hasBottomBar = true, isFullWidth, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const themeMode = useThemeMode();
@@ -79,8 +79,7 @@ export function StackHeader({ title, children }: { readonly title: string; reado
         isTitle
         role="heading"
         variant="barTitle"
-        adjustsFontSizeToFit
-        minimumFontScale={0.7}
+
         numberOfLines={1}
         maxFontSizeMultiplier={1.5}
         className="flex-1"

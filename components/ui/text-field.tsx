@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useUserFontClass } from "@/hooks/use-fonts";
 import { mergeClasses } from "@/utils/class-names";
 import { countCharacters, validateText } from "@/utils/text";
@@ -14,7 +15,7 @@ export function Input({ className, ...props }: TextInputProps): ReactNode {
       selectionColorClassName="accent-input"
       cursorColorClassName="accent-primary"
       className={mergeClasses(
-        "min-h-11 rounded-2xl border border-input bg-card px-4 py-2 text-[1.0625rem] text-foreground outline-none focus:border-primary",
+        "min-h-11 rounded-2xl border border-input bg-card px-4 py-2 text-[1.0625rem] text-foreground web:outline-none focus:border-primary",
         className,
       )}
       {...props}
@@ -41,6 +42,7 @@ function getErrorMessage(value: string, maxCharacters: number): string | null {
 export function TextField({ label, maxCharacters, className, ...props }: TextFieldProps): ReactNode {
   const fontClass = useUserFontClass(props.value);
   const errorMessage = getErrorMessage(props.value, maxCharacters);
+  useAnnouncement(errorMessage);
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-baseline justify-between px-1">
@@ -57,7 +59,7 @@ export function TextField({ label, maxCharacters, className, ...props }: TextFie
         className={mergeClasses(
           "py-3 text-[1.25rem]",
           fontClass,
-          props.multiline && "min-h-28 resize-none",
+          props.multiline && "min-h-28 web:resize-none",
           errorMessage !== null && "border-destructive focus:border-destructive",
           className,
         )}

@@ -2,7 +2,7 @@ import type { ViewStyle } from "react-native";
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
-import { clamp } from "@/utils/board/geometry";
+import { clamp } from "@/utils/math";
 import type { Size } from "@/utils/board/page";
 
 const MAX_ZOOM = 6;

@@ -43,7 +43,7 @@ test("a pick that Android interrupted lands when the board opens again", async (
   const { runtime } = await renderBoard();
   await pressControl("Back");
   runtime.services.photoPicker.pendingPhotos.push(createPickedPhoto());
-  await pressControl(/^This year 1 photo/);
+  await pressControl(/This year/);
   expect(screen.getAllByTestId("item-photo")).toHaveLength(2);
 });
 

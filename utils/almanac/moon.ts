@@ -2,7 +2,7 @@ import { MoonPhase } from "astronomy-engine";
 
 import { MOON_PHASES, type MoonPhaseId } from "@/data/moon-phases";
 import { getElement } from "@/utils/array";
-import { clamp } from "@/utils/board/geometry";
+import { clamp } from "@/utils/math";
 import { addDays, DAY_MS, getZonedTime, type LocalDate, resolveLocalTime } from "@/utils/date";
 import { memoize } from "@/utils/memoize";
 import type { Hemisphere } from "@/utils/records/schema";

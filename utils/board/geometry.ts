@@ -2,11 +2,6 @@ import { getElement } from "@/utils/array";
 
 import type { Box, Point, Size } from "./page";
 
-export function clamp(value: number, min: number, max: number): number {
-  "worklet";
-  return Math.min(Math.max(value, min), max);
-}
-
 export function rotatePoint({ x, y }: Point, angle: number): Point {
   "worklet";
   const cos = Math.cos(angle);

@@ -1,4 +1,6 @@
-import { clamp, containsPoint, getBoxPoint, getDistance } from "./geometry";
+import { clamp } from "@/utils/math";
+
+import { containsPoint, getBoxPoint, getDistance } from "./geometry";
 import { type Box, PAGE_HEIGHT, PAGE_WIDTH, type Point } from "./page";
 
 const HANDLE_PAGE_INSET = 28;

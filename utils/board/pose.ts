@@ -1,4 +1,6 @@
-import { clamp, getDistance, rotatePoint, subtractPoints } from "./geometry";
+import { clamp } from "@/utils/math";
+
+import { getDistance, rotatePoint, subtractPoints } from "./geometry";
 import { MAX_SCALE, MIN_SCALE, PAGE_HEIGHT, PAGE_WIDTH, type Point, type Pose } from "./page";
 
 /** Below this span, in page units, the angle and ratio between two points are noise. */

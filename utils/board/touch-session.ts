@@ -2,7 +2,7 @@ import { getDistance } from "./geometry";
 import type { Point, Pose } from "./page";
 import { pinchPose, rotateAndScalePose, translatePose } from "./pose";
 
-/** Page units that a touch may wander and still be a tap or a long press. */
+/** Page units that a touch may move and still be a tap or a long press. */
 const TAP_TOLERANCE = 11;
 const MIN_SWIPE_DISTANCE = 90;
 

@@ -1,10 +1,10 @@
 import { getMicroSeasonIndex, getSolarTermIndex } from "@/utils/almanac/seasons";
-import { placeInNotebook } from "@/utils/board/placement";
+import { getTopZ, placeInNotebook } from "@/utils/board/placement";
 import type { ZonedTime } from "@/utils/date";
 import { getFlowerForTerm } from "@/utils/plan/catalogs";
 import type { Tier } from "@/utils/plan/limits";
 import { createDiff, deleteRow, type Diff, insertRow } from "@/utils/records/diff";
-import { getLinkedAffirmations, getNotebookItems } from "@/utils/records/queries";
+import { getLinkedAffirmations, getNotebookItems, getPageItems } from "@/utils/records/queries";
 import type { BoardItem, Fulfillment } from "@/utils/records/schema";
 
 import type { EditContext } from "./context";
@@ -36,10 +36,10 @@ export function buildUnfulfillEdit(
   notebookId: string,
 ): Diff {
   const { item } = fulfillment;
-  const placement =
-    item.notebookId === notebookId
-      ? null
-      : placeInNotebook(random, item, getNotebookItems(records.items, notebookId), 0);
+  const notebookItems = getNotebookItems(records.items, notebookId);
+  const pageItems = getPageItems(notebookItems, item.page);
+  const z = pageItems.some((other) => other.z === item.z) ? getTopZ(pageItems) : item.z;
+  const placement = item.notebookId === notebookId ? { z } : placeInNotebook(random, item, notebookItems, 0);
   const restored: BoardItem = { ...item, ...placement, notebookId, state: "active" };
   return createDiff({ items: [insertRow(restored)], fulfillments: [deleteRow(fulfillment)] });
 }

@@ -88,12 +88,13 @@ export function buildTransformItemEdit(records: Records, item: BoardItem, pose: 
   return createDiff({ items: [updateRow(item, { ...clampPose(pose), z })] });
 }
 
-/** Keeps the item's scale and rotation, and its position too when `page` has no free spot. */
+/** Places the item like a new one of its current size, or keeps its pose when `page` has no room. */
 export function buildMoveToPageEdit({ records, random }: EditContext, item: BoardItem, page: number): Diff {
   const pageItems = getPageItems(getNotebookItems(records.items, item.notebookId), page);
   const shape = { kind: item.kind, width: item.width * item.scale, height: item.height * item.scale };
-  const { x, y } = placeOnPage(random, shape, pageItems) ?? item;
-  return createDiff({ items: [updateRow(item, { page, x, y, z: getTopZ(pageItems) })] });
+  const box = placeOnPage(random, shape, pageItems);
+  const pose = clampPose(box === null ? item : { ...box, scale: item.scale * box.scale });
+  return createDiff({ items: [updateRow(item, { ...pose, page, z: getTopZ(pageItems) })] });
 }
 
 export function buildUpdateNoteEdit(note: Extract<BoardItem, { kind: "note" }>, { text, colorId }: NoteDraft): Diff {

@@ -1,3 +1,5 @@
+import { getCardSize } from "@/utils/board/sizes";
+
 import { cascadeDeletes } from "./cascade";
 import {
   applyDiff,
@@ -41,6 +43,13 @@ function rebaseChanges<Row extends { readonly id: string }>(
   });
 }
 
+/** The affirmation's text may have changed while its card was deleted. */
+function resizeRestoredCard(records: Records, change: Change<BoardItem>): Change<BoardItem> {
+  const { before, after } = change;
+  if (before !== null || after?.kind !== "card") return change;
+  return { ...change, after: { ...after, ...getCardSize(records.affirmations.get(after.affirmationId)?.text ?? "") } };
+}
+
 /**
  * Restates an undo entry against the current records. It reverts only the fields that its own edit changed and that
  * nothing has changed since, so undoing a photo's deletion restores a link without reverting the text beside it.
@@ -53,7 +62,9 @@ export function rebaseUndoEntry(records: Records, entry: Diff): Diff {
   };
   const rebased = createDiff({
     notebooks: rebaseChanges(records.notebooks, entry.notebooks),
-    items: rebaseChanges(records.items, entry.items).filter(isApplicable),
+    items: rebaseChanges(records.items, entry.items)
+      .filter(isApplicable)
+      .map((change) => resizeRestoredCard(records, change)),
     affirmations: rebaseChanges(records.affirmations, entry.affirmations),
     fulfillments,
   });

@@ -64,3 +64,11 @@ test("deleting a notebook releases the files of its open wishes alone", () => {
   expect(getRecords(runtime).fulfillments.get(photo.id).item.notebookId).toBeNull();
   expect(runtime.store.getState().orphanPhotoIds).toEqual([openWish.assetRef]);
 });
+
+test("an unfulfilled photo goes in front when a later one has taken its z", () => {
+  const { runtime, notebookId, photo } = createWish();
+  fulfillPhoto(runtime, photo);
+  const laterPhoto = addPhoto(runtime, notebookId).item;
+  unfulfillPhoto(runtime, photo.id, notebookId);
+  expect(getRecords(runtime).items.get(photo.id).z).toBeGreaterThan(laterPhoto.z);
+});

@@ -92,3 +92,12 @@ test("unfulfilling drops the fulfill entry and keeps the earlier ones", () => {
   unfulfillPhoto(runtime, photo.id, notebookId);
   expect(getUndoStack(runtime, notebookId)).toHaveLength(1);
 });
+
+test("a restored card fits text that was edited while it was deleted", () => {
+  addCard(runtime, notebookId, affirmation);
+  const card = [...getRecords(runtime).items.values()].at(-1);
+  deleteItem(runtime, card);
+  updateAffirmation(runtime, affirmation, { text: "I am calm. ".repeat(10) });
+  undoBoardEdit(runtime, notebookId);
+  expect(getRecords(runtime).items.get(card.id).height).toBeGreaterThan(card.height);
+});

@@ -1,8 +1,9 @@
+import { clamp } from "@/utils/math";
 import { createRange } from "@/utils/array";
 import { getRandomBetween, getRandomElement, getRandomSign, type RandomSource } from "@/utils/random";
 import type { ItemKind } from "@/utils/records/schema";
 
-import { clamp, getBoundingSize } from "../geometry";
+import { getBoundingSize } from "../geometry";
 import { type Box, PAGE_HEIGHT, PAGE_WIDTH, type Point, type Size } from "../page";
 
 const CANDIDATES_PER_ROUND = 20;

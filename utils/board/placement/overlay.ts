@@ -1,7 +1,8 @@
+import { clamp } from "@/utils/math";
 import { createRange } from "@/utils/array";
 import { getRandomBetween, type RandomSource } from "@/utils/random";
 
-import { clamp, getBoxPoint, getDistance, getOverlapShare } from "../geometry";
+import { getBoxPoint, getDistance, getOverlapShare } from "../geometry";
 import { type Box, PAGE_HEIGHT, PAGE_WIDTH, type Point, type Size } from "../page";
 import {
   createCandidateRound,
