@@ -118,6 +118,14 @@ describe("in a notebook", () => {
     expect(getOverlapShare(photo, [card])).toBeLessThan(0.1);
   });
 
+  test("a long card buries no photo of a full page", () => {
+    const photos = createRange(10).map(() => addPhoto(runtime, notebookId).item);
+    const fields = { text: "I wake up by the sea. ".repeat(6), photoItemId: photos[0].id };
+    addCard(runtime, notebookId, addAffirmation(runtime, fields).affirmation);
+    const card = [...getRecords(runtime).items.values()].at(-1);
+    expect(Math.max(...photos.map((photo) => sampleCoveredShare(photo, [card])))).toBeLessThan(0.16);
+  });
+
   test("tape lands on the top edge of a photo", () => {
     const photo = addPhoto(runtime, notebookId).item;
     const tape = addArt(runtime, notebookId, "tape", "stripes").item;

@@ -14,6 +14,8 @@ import {
 } from "./candidates";
 
 const ROUND_COUNT = 5;
+const SCALES = [1, 0.85, 0.7];
+const MAX_IMAGE_SHARE_COVERED = 0.15;
 const DEFAULT_ANCHOR: Point = { x: PAGE_WIDTH / 2, y: PAGE_HEIGHT * 0.35 };
 
 /** The distance from the anchor that costs as much as lying wholly on other items. */
@@ -21,7 +23,7 @@ const FULL_COST_DISTANCE = { anchored: PAGE_HEIGHT / 2, free: PAGE_HEIGHT * 5 };
 
 /**
  * Finds the emptiest spot for a card, note or sticker, close to `anchor` when there is one.
- * Returns null when every candidate would hide text.
+ * Returns null when every candidate would hide text or too much of an image, even when shrunk.
  */
 export function placeOverlay(
   random: RandomSource,
@@ -29,17 +31,24 @@ export function placeOverlay(
   pageItems: readonly PlacedItem[],
   anchor?: Box,
 ): Box | null {
+  const images = pageItems.filter(isImage);
   const texts = pageItems.filter(isText);
   const neighbors = anchor === undefined ? [] : [anchor];
-  const candidates = createRange(ROUND_COUNT).flatMap(() =>
-    createCandidateRound(random, { ...size, scale: 1 }, neighbors),
-  );
   const fullCostDistance = anchor === undefined ? FULL_COST_DISTANCE.free : FULL_COST_DISTANCE.anchored;
-
-  return findCheapestCandidate(candidates, (candidate) => {
+  const getCost = (candidate: Box): number => {
     if (getOverlapShare(candidate, texts) > 0) return Infinity;
+    if (images.some((image) => getOverlapShare(image, [candidate]) > MAX_IMAGE_SHARE_COVERED)) return Infinity;
     return getOverlapShare(candidate, pageItems) + getDistance(candidate, anchor ?? DEFAULT_ANCHOR) / fullCostDistance;
-  });
+  };
+
+  for (const scale of SCALES) {
+    const candidates = createRange(ROUND_COUNT).flatMap(() =>
+      createCandidateRound(random, { ...size, scale }, neighbors),
+    );
+    const best = findCheapestCandidate(candidates, getCost);
+    if (best !== null) return best;
+  }
+  return null;
 }
 
 /** Lays tape across the top edge of `anchor`, or else of the frontmost image that has none. */
