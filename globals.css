@@ -87,6 +87,8 @@
 }
 
 @theme static {
+  /* On Android, gestures pass through a view with no background. This one is too faint to see. */
+  --color-touch-blocker: #00000001;
   --color-sky-zenith: #0f1226;
   --color-sky-horizon: #272b4f;
   --color-star: #f6f0dc;

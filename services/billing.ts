@@ -1,3 +1,4 @@
+import { showBanner } from "./messages";
 import type { Runtime } from "./runtime";
 import type { Billing, PurchaseResult, StorePlan } from "./types";
 
@@ -29,8 +30,10 @@ export async function refreshEntitlement(runtime: Runtime): Promise<void> {
   if (entitlement === null) return;
 
   const current = runtime.store.getState().entitlement;
-  const isStaleResponse = current !== cached && current?.isPremium === true && !entitlement.isPremium;
-  if (!isStaleResponse) runtime.store.setState({ entitlement });
+  const endsPremium = current?.isPremium === true && !entitlement.isPremium;
+  if (endsPremium && current !== cached) return;
+  runtime.store.setState({ entitlement });
+  if (endsPremium) showBanner(runtime, { tone: "info", message: "Premium has ended. Everything you made is kept." });
 }
 
 async function runExclusiveCall(

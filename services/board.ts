@@ -54,7 +54,10 @@ export function getDestination({ store }: Runtime, notebookId: string): Destinat
 
 export function commitBoardEdit(runtime: Runtime, notebookId: string, diff: Diff): CommitResult {
   const result = commitEdit(runtime, diff, notebookId);
-  if (result.status === "committed") revealEdit(runtime, diff);
+  if (result.status === "committed") {
+    revealEdit(runtime, diff);
+    selectItem(runtime, null);
+  }
   return result;
 }
 

@@ -61,6 +61,8 @@ interface SessionState {
   /** The call to the app store that is in flight. It outlives the Premium sheet, so a purchase cannot start twice. */
   readonly pendingBillingCall: "purchase" | "restore" | null;
   readonly backupJob: BackupJob | null;
+  /** The text of forms that closed without being saved or discarded, by draft key. */
+  readonly draftTexts: Readonly<Partial<Record<string, string>>>;
   readonly banner: Banner | null;
   readonly confirmation: Confirmation | null;
 }
@@ -110,6 +112,7 @@ export function createAppStore(now: ZonedTime): AppStore {
     publishRequestCount: 0,
     pendingBillingCall: null,
     backupJob: null,
+    draftTexts: {},
     banner: null,
     confirmation: null,
   }));

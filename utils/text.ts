@@ -24,9 +24,13 @@ export function validateText(text: string, maxLength: number): TextError | null 
   return countGraphemes(trimmed) > maxLength ? "tooLong" : null;
 }
 
-/** Folds case and character width, so that a search for "ｓｅａ" matches "Sea". */
+/** Folds case, accents and character width, so that a search for "ｃａｆｅ" matches "Café". */
 export function normalizeForSearch(text: string): string {
-  return text.normalize("NFKC").toLowerCase().trim();
+  return text
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase()
+    .trim();
 }
 
 /** Returns "1 photo" or "3 photos". */

@@ -5,7 +5,7 @@ import { goBack } from "@/components/navigation/go-back";
 import { checkCommit } from "@/components/premium/limit-guard";
 import { describeLimit } from "@/components/premium/limit-messages";
 import { Button, Notice, Row, RowGroup, Sheet, TextField } from "@/components/ui";
-import { useDraftGuard } from "@/hooks/use-draft-guard";
+import { useDraft } from "@/hooks/use-draft";
 import { useRecord } from "@/hooks/use-records";
 import { useAppStore, useRuntime } from "@/hooks/use-runtime";
 import { addCard, createAffirmation, updateAffirmation } from "@/services/affirmations";
@@ -17,7 +17,7 @@ import { getCapacity } from "@/utils/plan/limits";
 import type { Affirmation } from "@/utils/records/schema";
 import { MAX_TEXT_LENGTH, validateText } from "@/utils/text";
 
-import { offerUseToday } from "./affirmation-actions";
+import { offerMorningReminder, offerUseToday } from "./affirmation-actions";
 import { PhotoLinkPicker } from "./photo-link-picker";
 
 /** A new line starts out linked to the photo that is selected on the board. */
@@ -48,18 +48,13 @@ function saveDraft(
 /** Edits the line that the route names, or writes a new one. With a `notebookId`, a new line also becomes a card. */
 export function AffirmationSheet(): ReactNode {
   const runtime = useRuntime();
-  const params = useLocalSearchParams<{ id?: string; notebookId?: string }>();
+  const params = useLocalSearchParams<{ id?: string; notebookId?: string; source?: "moon" }>();
   const existing = useRecord("affirmations", params.id);
   const notebookId = useRecord("notebooks", params.notebookId)?.id;
   const tier = useAppStore(selectTier);
   const [initialState] = useState(() => runtime.store.getState());
   const initial = createDraft(initialState, existing);
-  const [draft, setDraft] = useState(initial);
-  const markSaved = useDraftGuard(
-    draft.text.trim() !== initial.text ||
-      draft.photoItemId !== initial.photoItemId ||
-      draft.important !== initial.important,
-  );
+  const { draft, updateDraft, markSaved } = useDraft(`affirmation/${existing?.id ?? "new"}`, initial);
 
   const isFull = !existing && getCapacity(initialState.records, tier, { kind: "affirmation" }).remaining <= 0;
   const canPasteExisting = notebookId !== undefined && initialState.records.affirmations.size > 0;
@@ -67,6 +62,8 @@ export function AffirmationSheet(): ReactNode {
   const handleSave = (): void => {
     const savedId = saveDraft(runtime, draft, existing, notebookId);
     if (savedId === null) return;
+    if (params.source === "moon") runtime.services.feedback.showToast("Saved with your affirmations");
+    if (initialState.records.affirmations.size === 0) offerMorningReminder(runtime);
     if (draft.important && !initial.important) offerUseToday(runtime, savedId);
     markSaved();
     goBack();
@@ -84,7 +81,7 @@ export function AffirmationSheet(): ReactNode {
         label="Affirmation"
         placeholder="Say it as if it were already true."
         value={draft.text}
-        onChangeText={(text) => setDraft({ ...draft, text })}
+        onChangeText={(text) => updateDraft({ text })}
         maxCharacters={MAX_TEXT_LENGTH}
         multiline
         autoFocus
@@ -92,7 +89,7 @@ export function AffirmationSheet(): ReactNode {
       <PhotoLinkPicker
         photoItemId={draft.photoItemId}
         notebookId={notebookId}
-        onChange={(photoItemId) => setDraft((current) => ({ ...current, photoItemId }))}
+        onChange={(photoItemId) => updateDraft({ photoItemId })}
       />
       <RowGroup footer={draft.important ? "Your mornings will show starred lines only." : undefined}>
         <Row
@@ -100,7 +97,7 @@ export function AffirmationSheet(): ReactNode {
           label="Most important"
 
           isChecked={draft.important}
-          onPress={() => setDraft({ ...draft, important: !draft.important })}
+          onPress={() => updateDraft({ important: !draft.important })}
         />
         {canPasteExisting && (
           <Row

@@ -22,7 +22,7 @@ export function FulfillmentDetails({ fulfillment }: { readonly fulfillment: Fulf
       <MissingPhotoNotice photo={item} />
       {captions.length > 0 && (
         <UserText variant="subtitle" className="text-center">
-          {captions.join("\n")}
+          {captions.join("\n\n")}
         </UserText>
       )}
       <RowGroup>

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { goBack } from "@/components/navigation/go-back";
 import { RouteRecord } from "@/components/navigation/route-record";
+import { reportLimit } from "@/components/premium/limit-guard";
 import { describeLimit } from "@/components/premium/limit-messages";
 import { AppText, Button, Notice, Row, RowGroup, Sheet } from "@/components/ui";
 import { useAppStore, useRuntime } from "@/hooks/use-runtime";
@@ -51,7 +52,18 @@ function AlbumEntry({ fulfillment }: { readonly fulfillment: Fulfillment }): Rea
   };
 
   const limitNotice = blockingLimit && (
-    <Notice message={`There is no room, so the wish stays in your album. ${describeLimit(blockingLimit, tier)}`} />
+    <Notice message={`There is no room, so the wish stays in your album. ${describeLimit(blockingLimit, tier)}`}>
+      {tier === "free" && (
+        <Button
+          variant="secondary"
+          label="See Premium"
+          onPress={() => {
+            setBlockingLimit(null);
+            reportLimit(runtime, blockingLimit);
+          }}
+        />
+      )}
+    </Notice>
   );
 
   if (isChoosingNotebook) {

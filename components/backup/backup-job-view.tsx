@@ -1,5 +1,6 @@
 import { type ComponentProps, type ComponentType, type ReactNode, useEffect } from "react";
 
+import { PermissionNotice } from "@/components/settings/permission-notice";
 import { AppText, Button, Notice, ProgressBar, type Sheet } from "@/components/ui";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useRestorePicker } from "@/hooks/use-backup";
@@ -109,7 +110,10 @@ export function BackupJobView({ operation, Frame, onClose }: BackupJobViewProps)
     case "restored":
       return (
         <Frame title="Backup restored" footer={doneButton}>
-          <Explanation>Your wishes are back on the shelf.</Explanation>
+          <Explanation>
+            Your wishes are back on the shelf. If you had Premium, restore your purchases in Settings.
+          </Explanation>
+          <PermissionNotice />
         </Frame>
       );
     case "failed":

@@ -80,7 +80,7 @@ export function BoardCanvas({ notebook, items, area, isLocked }: BoardCanvasProp
           <SelectionFrame items={items} selection={livePage.selection} pageScale={pageScale} />
           <View pointerEvents="none" className="absolute inset-0">
             <ExitingItem pageScale={pageScale} />
-            <PageStatus isEmpty={items.length === 0} isLocked={isLocked} />
+            <PageStatus itemCount={items.length} isLocked={isLocked} />
           </View>
         </PageView>
       </View>

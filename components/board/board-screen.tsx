@@ -31,10 +31,17 @@ function BoardHeader({ notebook: { id, title }, isLocked }: BoardProps & { reado
         label="Save as wallpaper"
         onPress={() => router.navigate({ pathname: "/wallpaper", params: { notebookId: id } })}
       />
-      <IconButton icon="undo" label="Undo" disabled={isLocked || !canUndo} onPress={() => undoBoardEdit(runtime, id)} />
+      <IconButton
+        icon="undo"
+        label="Undo"
+        isRepeatable
+        disabled={isLocked || !canUndo}
+        onPress={() => undoBoardEdit(runtime, id)}
+      />
       <IconButton
         icon={isLocked ? "lock" : "unlock"}
         label={isLocked ? "Unlock" : "Lock"}
+        isRepeatable
         tone={isLocked ? "primary" : "default"}
         className={isLocked ? "bg-card" : undefined}
         onPress={() => toggleLock(runtime, id)}

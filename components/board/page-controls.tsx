@@ -23,6 +23,7 @@ export function PageControls({ notebookId, page, usedPageCount, isLocked }: Page
       <IconButton
         icon="chevronLeft"
         label="Previous page"
+        isRepeatable
         tone="muted"
         disabled={page === 0}
         onPress={() => turnPage(runtime, notebookId, -1)}
@@ -33,6 +34,7 @@ export function PageControls({ notebookId, page, usedPageCount, isLocked }: Page
       <IconButton
         icon="chevronRight"
         label="Next page"
+        isRepeatable
         tone="muted"
         disabled={isLastPage}
         onPress={() => turnPage(runtime, notebookId, 1)}

@@ -5,8 +5,11 @@ import { AppText, Card, FadeInView, GuidePortrait, ProgressBar, SHADOWS } from "
 import { useAppStore } from "@/hooks/use-runtime";
 import { selectGuide } from "@/store/selectors";
 
+/** On a fuller page the hint would cover items. */
+const MAX_ITEM_COUNT_FOR_HINT = 5;
+
 interface PageStatusProps {
-  readonly isEmpty: boolean;
+  readonly itemCount: number;
   readonly isLocked: boolean;
 }
 
@@ -21,7 +24,7 @@ function StatusCard({ children }: { readonly children: ReactNode }): ReactNode {
 }
 
 /** What is said over the page: import progress, the invitation of an empty page, or the first gesture hint. */
-export function PageStatus({ isEmpty, isLocked }: PageStatusProps): ReactNode {
+export function PageStatus({ itemCount, isLocked }: PageStatusProps): ReactNode {
   const importProgress = useAppStore((state) => state.importProgress);
   const isHintSeen = useAppStore((state) => state.settings.gestureHintSeen);
   const isBusy = useAppStore((state) => state.exitingItem !== null || state.banner !== null);
@@ -39,7 +42,7 @@ export function PageStatus({ isEmpty, isLocked }: PageStatusProps): ReactNode {
     );
   }
   if (isLocked || isBusy) return null;
-  if (isEmpty) {
+  if (itemCount === 0) {
     return (
       <FadeInView className="flex-1 items-center justify-center gap-1 px-5">
         <GuidePortrait size={104} />
@@ -51,7 +54,7 @@ export function PageStatus({ isEmpty, isLocked }: PageStatusProps): ReactNode {
       </FadeInView>
     );
   }
-  if (isHintSeen) return null;
+  if (isHintSeen || itemCount > MAX_ITEM_COUNT_FOR_HINT) return null;
   return (
     <StatusCard>
       <GuidePortrait size={44} />

@@ -68,8 +68,11 @@ export function usePageGesture(options: PageGestureOptions): ManualGesture {
   const drawTarget = ({ target, session }: ActiveGesture, pose: Pose, isHeld: boolean): void => {
     "worklet";
     if (target === null || session.mode === "fixed") return;
+    // An import can turn the page while the item is held.
+    const sharedItem = items.get()[target.id];
+    if (sharedItem === undefined) return;
     const liveItem = { ...target, ...pose, isHeld };
-    items.get()[target.id]?.set(liveItem);
+    sharedItem.set(liveItem);
     selection.set(isHeld && session.mode === "body" ? null : liveItem);
   };
 

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { RecoveryScreen } from "@/components/recovery/recovery-screen";
 import { AppTheme } from "@/components/theme/app-theme";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { useStartupFonts } from "@/hooks/use-fonts";
 import { useAppStore, useRuntime } from "@/hooks/use-runtime";
 import { resumeRuntime } from "@/services/lifecycle";
@@ -38,10 +39,12 @@ export function RootLayout(): ReactNode {
     <AppTheme>
       <GestureHandlerRootView>
         <View className="flex-1 overflow-hidden bg-background">
-          <FocusBoundary isActive={confirmation === null}>
-            {loadStatus === "damaged" ? <RecoveryScreen /> : <RootStack />}
-          </FocusBoundary>
-          {confirmation && <ConfirmDialog {...confirmation} />}
+          <DoubleTapGuard>
+            <FocusBoundary isActive={confirmation === null}>
+              {loadStatus === "damaged" ? <RecoveryScreen /> : <RootStack />}
+            </FocusBoundary>
+            {confirmation && <ConfirmDialog {...confirmation} />}
+          </DoubleTapGuard>
         </View>
       </GestureHandlerRootView>
     </AppTheme>

@@ -18,8 +18,10 @@ import { PremiumPreview } from "./premium-preview";
 type PremiumParams = { limit?: string; addedCount?: string; pickedCount?: string };
 
 function getIntroduction({ limit, addedCount, pickedCount }: PremiumParams, entitlement: Entitlement | null): string {
-  if (entitlement?.isPremium)
-    return `You have Premium. Thank you! ${entitlement.plan ? PLAN_TEXTS[entitlement.plan].terms : ""}`;
+  if (entitlement?.isPremium) {
+    if (entitlement.plan === "lifetime") return "You have Premium for good. Thank you!";
+    return "You have Premium. Thank you! To change or cancel it, open Subscriptions in your store account.";
+  }
   if (!isLimitName(limit)) return "More room for your wishes, and a flower for every season.";
   const batch =
     pickedCount === undefined ? undefined : { addedCount: Number(addedCount), pickedCount: Number(pickedCount) };
@@ -84,8 +86,8 @@ export function PremiumSheet(): ReactNode {
       <AppText variant="note" className="px-1">
         {getIntroduction(params, entitlement)}
       </AppText>
-      <PremiumPreview />
       <LimitsTable highlightedLimit={isLimitName(params.limit) ? params.limit : undefined} />
+      <PremiumPreview />
     </Sheet>
   );
 }

@@ -27,7 +27,7 @@ export function NotebookTile({ notebook, width }: { readonly notebook: Notebook;
       >
         {/* Reversed, so that screen readers meet the title first. */}
         <View>
-          <UserText isTitle className="pt-2">
+          <UserText isTitle numberOfLines={2} className="pt-2">
             {title}
           </UserText>
           <AppText variant="caption" tone="muted" className="pr-9">

@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { goBack } from "@/components/navigation/go-back";
 import { checkCommit } from "@/components/premium/limit-guard";
 import { Button, Sheet, TextField } from "@/components/ui";
-import { useDraftGuard } from "@/hooks/use-draft-guard";
+import { useDraft } from "@/hooks/use-draft";
 import { useRecord } from "@/hooks/use-records";
 import { useRuntime } from "@/hooks/use-runtime";
 import { commitEdit } from "@/services/commit";
@@ -16,9 +16,10 @@ import { MAX_TITLE_LENGTH, validateText } from "@/utils/text";
 export function NotebookTitleSheet(): ReactNode {
   const runtime = useRuntime();
   const notebook = useRecord("notebooks", useLocalSearchParams<{ id?: string }>().id);
-  const initialTitle = notebook?.title ?? "";
-  const [title, setTitle] = useState(initialTitle);
-  const markSaved = useDraftGuard(title.trim() !== initialTitle);
+  const { draft, updateDraft, markSaved } = useDraft(`notebook/${notebook?.id ?? "new"}`, {
+    text: notebook?.title ?? "",
+  });
+  const title = draft.text;
   const isValid = validateText(title, MAX_TITLE_LENGTH) === null;
 
   const handleSubmit = (): void => {
@@ -44,7 +45,7 @@ export function NotebookTitleSheet(): ReactNode {
         label="Title"
         placeholder="This year"
         value={title}
-        onChangeText={setTitle}
+        onChangeText={(text) => updateDraft({ text })}
         maxCharacters={MAX_TITLE_LENGTH}
         returnKeyType="done"
         onSubmitEditing={handleSubmit}

@@ -26,7 +26,7 @@ export function MoonPrompt({ event }: { readonly event: "new" | "full" }): React
         </AppText>
       </View>
       {isNew ? (
-        <Button label="Write a wish" onPress={() => openNewAffirmation(runtime)} />
+        <Button label="Write a wish" onPress={() => openNewAffirmation(runtime, { source: "moon" })} />
       ) : (
         <Button label="See what came true" onPress={() => router.navigate("/review")} />
       )}

@@ -11,11 +11,10 @@ interface BackdropProps {
 
 /** Covers what lies behind a sheet or dialog. Only a touch that began on it counts, not the long press that opened it. */
 export function Backdrop({ isDimmed = true, onPress }: BackdropProps): ReactNode {
-  // On Android, gestures pass through a view that has no background.
   return (
     <FadeInView
       aria-hidden
-      className={mergeClasses("absolute inset-0", isDimmed ? "bg-backdrop" : "bg-black/1")}
+      className={mergeClasses("absolute inset-0", isDimmed ? "bg-backdrop" : "bg-touch-blocker")}
       onStartShouldSetResponder={() => true}
       onResponderRelease={() => onPress()}
     />

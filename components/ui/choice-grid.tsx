@@ -36,16 +36,26 @@ interface ChoiceProps {
   readonly isSelected?: boolean;
   /** Marks a choice that needs Premium. It stays pressable, and leads to the Premium sheet. */
   readonly isLocked?: boolean;
+  readonly isRepeatable?: boolean;
   readonly onPress: () => void;
   readonly children: ReactNode;
 }
 
-export function Choice({ label, hasCaption, isSelected, isLocked, onPress, children }: ChoiceProps): ReactNode {
+export function Choice({
+  label,
+  hasCaption,
+  isSelected,
+  isLocked,
+  isRepeatable,
+  onPress,
+  children,
+}: ChoiceProps): ReactNode {
   return (
     <PressTarget
       role={isSelected === undefined ? "button" : "radio"}
       aria-label={isLocked ? `${label}, Premium` : label}
       aria-checked={isSelected}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       className={mergeClasses(
         "grow items-center gap-1 rounded-2xl border-2 p-1",

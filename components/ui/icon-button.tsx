@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
-import type { PressableProps } from "react-native";
 
 import { mergeClasses } from "@/utils/class-names";
 
 import type { Tone } from "./app-text";
 import { Icon } from "./icon";
 import type { IconName } from "./icon-map";
-import { PressTarget } from "./press-target";
+import { PressTarget, type PressTargetProps } from "./press-target";
 
-interface IconButtonProps extends PressableProps {
+interface IconButtonProps extends PressTargetProps {
   readonly icon: IconName;
   readonly label: string;
   readonly tone?: Tone;

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from "rea
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { goBack } from "@/components/navigation/go-back";
+import { mergeClasses } from "@/utils/class-names";
 
 import { Backdrop } from "./backdrop";
 import { FadeInView } from "./fade-in-view";
@@ -18,17 +19,18 @@ interface SheetProps {
   readonly footer?: ReactNode;
   /** False keeps the screen behind in full view, for a sheet that changes it. */
   readonly isDimmed?: boolean;
+  readonly isAtTop?: boolean;
   readonly children?: ReactNode;
 }
 
 /** The frame of every route in app/(sheets). */
-export function Sheet({ title, footer, isDimmed, children }: SheetProps): ReactNode {
+export function Sheet({ title, footer, isDimmed, isAtTop, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      className="flex-1 justify-end"
+      className={isAtTop ? "flex-1 px-2" : "flex-1 justify-end"}
       style={{ paddingTop: insets.top + TOP_GAP_PT }}
     >
       <Backdrop isDimmed={isDimmed} onPress={goBack} />
@@ -38,8 +40,11 @@ export function Sheet({ title, footer, isDimmed, children }: SheetProps): ReactN
         aria-label={title}
         onAccessibilityEscape={goBack}
         offsetY={32}
-        className="w-full max-w-140 shrink self-center rounded-t-3xl bg-background"
-        style={{ paddingBottom: insets.bottom, boxShadow: SHADOWS.floating }}
+        className={mergeClasses(
+          "w-full max-w-140 shrink self-center bg-background",
+          isAtTop ? "rounded-3xl" : "rounded-t-3xl",
+        )}
+        style={{ paddingBottom: isAtTop ? 0 : insets.bottom, boxShadow: SHADOWS.floating }}
       >
         <View className="flex-row items-center gap-2 pt-3 pr-2 pb-1 pl-5">
           <UserText isTitle role="heading" variant="barTitle" maxFontSizeMultiplier={1.5} className="flex-1">

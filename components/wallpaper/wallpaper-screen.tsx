@@ -1,5 +1,6 @@
 import { type ReactNode, useRef, useState } from "react";
 import { PixelRatio, View } from "react-native";
+import { ScopedTheme } from "uniwind";
 
 import { RouteRecord } from "@/components/navigation/route-record";
 import { AppText, Button, Notice, Row, RowGroup, Screen, StackHeader } from "@/components/ui";
@@ -81,12 +82,15 @@ function WallpaperEditor({ notebook }: { readonly notebook: Notebook }): ReactNo
         <StackHeader title="Wallpaper" />
         {screenSize && (
           <LockScreenPreview screenSize={screenSize}>
-            <Wallpaper
-              ref={wallpaperRef}
-              notebook={notebook}
-              size={screenSize}
-              caption={hasCaption ? dailyText : null}
-            />
+            {/* The image stays up all day, so it does not depend on the hour at which it is made. */}
+            <ScopedTheme theme="light">
+              <Wallpaper
+                ref={wallpaperRef}
+                notebook={notebook}
+                size={screenSize}
+                caption={hasCaption ? dailyText : null}
+              />
+            </ScopedTheme>
           </LockScreenPreview>
         )}
         <View className="gap-3 p-4">

@@ -14,9 +14,9 @@ import { mergeClasses } from "@/utils/class-names";
 import { getPageItems } from "@/utils/records/queries";
 import type { Notebook } from "@/utils/records/schema";
 
-/** Shares of the screen that the lock screen's clock and widgets, and its bottom controls, take. */
+/** Shares of the screen that the lock screen's clock and widgets, and its home indicator, take. */
 export const CLOCK_HEIGHT_FRACTION = 0.29;
-const CONTROLS_HEIGHT_FRACTION = 0.1;
+const INDICATOR_HEIGHT_FRACTION = 0.05;
 const CONTENT_WIDTH_FRACTION = 0.88;
 
 /** The caption's largest size, in the units of text-layout.ts. */
@@ -35,7 +35,7 @@ export function Wallpaper({ ref, notebook, size, caption }: WallpaperProps): Rea
   const items = getPageItems(useNotebookItems(notebook.id), page);
 
   const width = size.width * CONTENT_WIDTH_FRACTION;
-  const height = size.height * (1 - CLOCK_HEIGHT_FRACTION - CONTROLS_HEIGHT_FRACTION);
+  const height = size.height * (1 - CLOCK_HEIGHT_FRACTION - INDICATOR_HEIGHT_FRACTION);
   const captionScale = getFitScale(MAX_CAPTION_SIZE, { width, height: height / 5 });
   const textSize = estimateTextSize(caption ?? "", MAX_CAPTION_SIZE.width);
   const captionSize = { width: textSize.width, height: Math.min(textSize.height, MAX_CAPTION_SIZE.height) };
@@ -49,7 +49,6 @@ export function Wallpaper({ ref, notebook, size, caption }: WallpaperProps): Rea
       className={mergeClasses("items-center", getCoverClass(notebook))}
       style={{ ...size, gap, paddingTop: size.height * CLOCK_HEIGHT_FRACTION }}
     >
-      <StaticPage notebook={notebook} items={items} pageScale={getFitScale(PAGE_SIZE, { width, height: pageHeight })} />
       {caption !== null && (
         <View
           style={{
@@ -61,6 +60,7 @@ export function Wallpaper({ ref, notebook, size, caption }: WallpaperProps): Rea
           <TextItem text={caption} {...captionSize} pageScale={captionScale} className="bg-item" />
         </View>
       )}
+      <StaticPage notebook={notebook} items={items} pageScale={getFitScale(PAGE_SIZE, { width, height: pageHeight })} />
     </View>
   );
 }

@@ -95,6 +95,21 @@ test.describe("in the editor", () => {
     await expect(field).toHaveValue("Half a thought");
   });
 
+  test("a draft survives a navigation that cannot ask", async ({ page }) => {
+    await field.fill("Half a thought");
+    await page.goBack();
+    await getButton(page, "Write your first line").click();
+    await expect(field).toHaveValue("Half a thought");
+  });
+
+  test("the first affirmation offers the morning reminder", async ({ page }) => {
+    await saveAffirmation(page, "I begin gently.");
+    await getButton(page, "Yes, please").click();
+    await expect
+      .poll(() => page.evaluate(() => window.moonpress.getScheduledReminders()[0]?.body))
+      .toBe("I begin gently.");
+  });
+
   test("a discarded draft is not saved", async ({ page }) => {
     await field.fill("Half a thought");
     await getButton(page, "Close").click();

@@ -57,6 +57,18 @@ test("a photo moves to a new page", async ({ page }) => {
   await expect(photo).toBeVisible();
 });
 
+test("the second tap of a double tap does not reach the sheet that the first opened", async ({ page }) => {
+  const { x, y } = await getCenter(getButton(page, "Add picture"));
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.touchscreen.tap(x, y);
+  await expect(page.getByRole("dialog")).toHaveCSS("opacity", "1");
+  await page.touchscreen.tap(x, y);
+  await page.clock.resume();
+  await getButton(page, "A home").click();
+  await expect(page.getByTestId("item-picture")).toHaveCount(1);
+});
+
 test("a keyboard can resize a photo", async ({ page }) => {
   await photo.press("Enter");
   await getButton(page, "Nudge, turn or resize").press("Enter");

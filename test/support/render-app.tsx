@@ -22,7 +22,7 @@ export async function advanceTimers(durationMs = 50) {
 }
 
 export async function pressControl(name, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: {} });
   await advanceTimers();
 }
 

@@ -27,6 +27,7 @@ test("an answer from the store ends Premium", async () => {
   const runtime = createTestRuntime({ state: { entitlement: EXPIRED_ENTITLEMENT } });
   await refreshEntitlement(runtime);
   expect(getTier(runtime)).toBe("free");
+  expect(runtime.store.getState().banner.message).toContain("Premium has ended");
 });
 
 test("a check that started before a purchase does not revoke it", async () => {

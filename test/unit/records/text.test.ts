@@ -22,6 +22,6 @@ test.each([
   expect(validateText(text, MAX_TEXT_LENGTH)).toBe(expected);
 });
 
-test("search ignores case and character width", () => {
-  expect(normalizeForSearch(" ＳＥＡ ")).toBe("sea");
+test("search ignores case, accents and character width", () => {
+  expect(normalizeForSearch(" ＣＡＦé ")).toBe("cafe");
 });
