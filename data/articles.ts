@@ -1,6 +1,7 @@
 export interface ArticleSection {
   readonly heading: string;
   readonly body: string;
+  readonly isAppleOnly?: boolean;
 }
 
 export const PRIVACY_SECTIONS: readonly ArticleSection[] = [
@@ -59,6 +60,7 @@ export const TERMS_SECTIONS: readonly ArticleSection[] = [
 export const WIDGET_SECTIONS: readonly ArticleSection[] = [
   {
     heading: "iPhone lock screen",
+    isAppleOnly: true,
     body: "Hold the lock screen, choose Customise, tap the space under the clock and pick Moonpress.",
   },
   {
@@ -67,6 +69,7 @@ export const WIDGET_SECTIONS: readonly ArticleSection[] = [
   },
   {
     heading: "Apple Watch",
+    isAppleOnly: true,
     body: "Install Moonpress from the Watch app. Then hold the watch face, choose Edit and pick Moonpress as a complication.",
   },
   {

@@ -27,7 +27,7 @@ function TableRow({ label, free, premium, isHighlighted }: TableRowProps): React
   return (
     <View
       accessible
-      className={mergeClasses("flex-row items-center rounded-lg px-2 py-1.5", isHighlighted && "bg-muted")}
+      className={mergeClasses("flex-row items-center rounded-lg px-2 py-1", isHighlighted && "bg-muted")}
     >
       <AppText variant="note" className="flex-1">
         {label}

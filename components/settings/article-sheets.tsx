@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 
 import { AppText, Section, Sheet } from "@/components/ui";
 import {
@@ -42,5 +43,6 @@ export function TermsSheet(): ReactNode {
 }
 
 export function WidgetsSheet(): ReactNode {
-  return <ArticleSheet title="Widgets and watch" sections={WIDGET_SECTIONS} />;
+  const sections = WIDGET_SECTIONS.filter(({ isAppleOnly }) => !isAppleOnly || Platform.OS !== "android");
+  return <ArticleSheet title="Adding widgets" sections={sections} />;
 }

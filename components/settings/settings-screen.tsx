@@ -53,7 +53,7 @@ export function SettingsScreen(): ReactNode {
       <AppearanceSettings />
       <BackupSettingsGroup />
       <RowGroup title="About">
-        <Row icon="grid" label="Widgets and watch" hasChevron onPress={() => router.navigate("/widgets")} />
+        <Row icon="grid" label="Adding widgets" hasChevron onPress={() => router.navigate("/widgets")} />
         <Row icon="shield" label="Privacy" hasChevron onPress={() => router.navigate("/privacy")} />
         <Row icon="document" label="Terms of use" hasChevron onPress={() => router.navigate("/terms")} />
         <Row icon="info" label="Version">

@@ -32,7 +32,7 @@ export async function visitEveryScreen(page: Page, time: string, inspectScreen: 
 
   await setClock(page, `2027-04-14T${time}:00+09:00`);
   await visitTabs("empty");
-  await visitButtons(/^Moonpress Premium/, "Widgets and watch", "Privacy", "Terms of use");
+  await visitButtons(/^Moonpress Premium/, "Adding widgets", "Privacy", "Terms of use");
   await openTab(page, "Today");
   await visitButtons("Affirmations");
 
@@ -51,9 +51,10 @@ export async function visitEveryScreen(page: Page, time: string, inspectScreen: 
 
   await openTab(page, "Shelf");
   await visitButtons("New notebook", "Notebook options");
-  await setPremium(page, false);
   await getButton(page, /^This year/).click();
-  await visitButtons("Add picture", "Add decoration", "Add affirmation", "Background", "Save as wallpaper");
+  await visitButtons("Add decoration");
+  await setPremium(page, false);
+  await visitButtons("Add picture", "Add affirmation", "Background", "Save as wallpaper");
   await longPress(page.getByTestId("item-note"));
   await inspectAndLeave("Item menu");
   for (const action of ["Enlarge", "Edit words", "Nudge, turn or resize", "Move to another page"]) {
