@@ -24,10 +24,12 @@ function createJobContext(signal: AbortSignal, setStep: (step: BackupStep) => vo
   }
   return {
     async processFiles(phase, files, processFile) {
+      const filesPerPercent = Math.ceil(files.length / 100);
       let bytesSinceYield = 0;
       for (const [index, file] of files.entries()) {
         assertNotCancelled();
-        setStep({ status: "running", phase, completedFraction: index / files.length });
+        if (index % filesPerPercent === 0)
+          setStep({ status: "running", phase, completedFraction: index / files.length });
         bytesSinceYield += await processFile(file);
         if (bytesSinceYield < YIELD_INTERVAL_BYTES) continue;
         bytesSinceYield = 0;

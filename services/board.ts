@@ -12,7 +12,7 @@ import { readClock, type Runtime } from "./runtime";
 import { updateSettings } from "./settings";
 
 export function selectItem({ store }: Runtime, selectedItemId: string | null): void {
-  store.setState({ selectedItemId });
+  if (store.getState().selectedItemId !== selectedItemId) store.setState({ selectedItemId });
 }
 
 function openPage({ store }: Runtime, notebookId: string, page: number): void {
