@@ -21,7 +21,7 @@ interface DevApi {
   setSwitches(switches: Partial<Switches>): void;
   /** Sets both the store account and the cached entitlement. */
   setPremium(isPremium: boolean): Promise<void>;
-  /** Grants Premium and adds the hand-arranged sample. Its notebook ids are sample-grid, sample-kraft and sample-plain. */
+  /** Grants Premium and adds the showcase sample. Its notebook ids are sample-grid, sample-kraft and sample-plain. */
   loadSample(): Promise<void>;
   /** Grants Premium and adds a generated library. One that outgrows AsyncStorage moves the records to IndexedDB. */
   loadLibrary(options?: LibraryOptions): Promise<void>;

@@ -99,7 +99,7 @@ function buildFulfillment(entry: SampleFulfillment, notebook: Notebook, now: Zon
   };
 }
 
-/** Builds the hand-arranged sample. Its ids are fixed, and its dates count back from `now`. */
+/** Builds the showcase sample. Its ids are fixed, and its dates count back from `now`. */
 export function buildSampleLibrary(now: ZonedTime): SampleLibrary {
   const createdAtMs = now.epochMs - SAMPLE_AGE_DAYS * DAY_MS;
   const createdAt = new Date(createdAtMs).toISOString();

@@ -15,7 +15,7 @@ const recordsSchema = v.object({
 });
 
 describe.each([
-  ["hand-arranged", buildSampleLibrary(getZonedTime(Date.UTC(2025, 3, 8), "Asia/Tokyo"))],
+  ["showcase", buildSampleLibrary(getZonedTime(Date.UTC(2025, 3, 8), "Asia/Tokyo"))],
   ["generated", buildGeneratedLibrary({ fulfillmentCount: 500 })],
 ])("the %s library", (_name, { records, photos }) => {
   test("satisfies the record schemas", () => {
