@@ -58,8 +58,10 @@ test("a photo moves to a new page", async ({ page }) => {
 });
 
 test("the second tap of a double tap does not reach the sheet that the first opened", async ({ page }) => {
-  const { x, y } = await getCenter(getButton(page, "Add picture"));
+  // The reload drops the real timers of earlier presses, which the installed clock cannot pause.
   await page.clock.install();
+  await page.reload();
+  const { x, y } = await getCenter(getButton(page, "Add picture"));
   await page.clock.pauseAt(Date.now() + 60_000);
   await page.touchscreen.tap(x, y);
   await expect(page.getByRole("dialog")).toHaveCSS("opacity", "1");
