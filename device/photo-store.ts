@@ -52,6 +52,7 @@ export function createDevicePhotoStore(): PhotoStore {
     // A file's URI is constant within a launch.
     subscribe: () => () => {},
     listFiles: async () => (directory.exists ? directory.list().map(({ name }) => name) : []),
+    hasFile: async (fileName) => new File(directory, fileName).exists,
     async readFile(fileName) {
       const file = new File(directory, fileName);
       return file.exists ? file.bytes() : null;

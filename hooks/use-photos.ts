@@ -1,6 +1,6 @@
 import { useEffect, useState, useSyncExternalStore } from "react";
 
-import { getPhotoFileName, PHOTO_VARIANTS, type PhotoVariant } from "@/utils/photo-files";
+import { getPhotoFileName, getPhotoFileNames, type PhotoVariant } from "@/utils/photo-files";
 
 import { useRuntime } from "./use-runtime";
 
@@ -15,13 +15,8 @@ export function useIsPhotoMissing(photoId: string): boolean {
   const [missingId, setMissingId] = useState<string | null>(null);
 
   useEffect(() => {
-    photoStore
-      .listFiles()
-      .then((names) =>
-        setMissingId(
-          PHOTO_VARIANTS.every((variant) => names.includes(getPhotoFileName(photoId, variant))) ? null : photoId,
-        ),
-      )
+    Promise.all(getPhotoFileNames(photoId).map((fileName) => photoStore.hasFile(fileName)))
+      .then((results) => setMissingId(results.includes(false) ? photoId : null))
       .catch((error: unknown) => console.warn(`Checking the files of photo ${photoId} failed`, error));
   }, [photoStore, photoId]);
 

@@ -95,6 +95,7 @@ export interface PhotoStore {
   /** Calls `listener` when a result of `getUri` may have changed. */
   subscribe(listener: () => void): Unsubscribe;
   listFiles(): Promise<readonly string[]>;
+  hasFile(fileName: string): Promise<boolean>;
   /** Resolves with null for a missing file. */
   readFile(fileName: string): Promise<Uint8Array | null>;
   /** Rejects, and leaves no partial file, when the write fails. */

@@ -33,6 +33,7 @@ export function addPhotoStoreFaults(photoStore: PhotoStore, switches: SwitchStor
       isDiskFull() ? { status: "storageFull" } : photoStore.importPhoto(photo, photoId),
     getUri: (fileName) => (areFilesMissing() ? MISSING_FILE_URI : photoStore.getUri(fileName)),
     listFiles: async () => (areFilesMissing() ? [] : photoStore.listFiles()),
+    hasFile: async (fileName) => !areFilesMissing() && photoStore.hasFile(fileName),
     readFile: async (fileName) => (areFilesMissing() ? null : photoStore.readFile(fileName)),
     deleteFile: (fileName) => photoStore.deleteFile(fileName),
     getFreeBytes: async () => (isDiskFull() ? 0 : photoStore.getFreeBytes()),

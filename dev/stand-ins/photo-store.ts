@@ -65,6 +65,7 @@ export function createBrowserPhotoStore(): PhotoStore {
       return uris.get(fileName);
     },
     listFiles: () => keys<string>(store),
+    hasFile: async (fileName) => (await get<Blob>(fileName, store)) !== undefined,
     async readFile(fileName) {
       const blob = await get<Blob>(fileName, store);
       return blob === undefined ? null : new Uint8Array(await blob.arrayBuffer());

@@ -59,6 +59,7 @@ export function createMemoryPhotoStore() {
     getUri: (fileName: string) => `memory://photos/${fileName}`,
     subscribe: () => () => {},
     listFiles: async () => [...files.keys()],
+    hasFile: async (fileName: string) => files.has(fileName),
     readFile: async (fileName: string) => files.get(fileName) ?? null,
     writeFile: async (fileName: string, bytes: Uint8Array) => void files.set(fileName, Uint8Array.from(bytes)),
     deleteFile: async (fileName: string) => void files.delete(fileName),

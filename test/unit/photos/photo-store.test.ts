@@ -116,6 +116,13 @@ describe.each([device, browser])("PhotoStore contract: $name", (platform) => {
     expect(await store.readFile("a.jpg")).toEqual(BYTES);
   });
 
+  test("reports whether a file exists", async () => {
+    await store.writeFile("a.jpg", BYTES);
+
+    expect(await store.hasFile("a.jpg")).toBe(true);
+    expect(await store.hasFile("b.jpg")).toBe(false);
+  });
+
   test("reads a deleted file as null", async () => {
     await store.writeFile("a.jpg", BYTES);
     await store.deleteFile("a.jpg");
