@@ -4,9 +4,7 @@ import { View } from "react-native";
 import { AppText, PressTarget } from "@/components/ui";
 import type { StorePlan } from "@/services/types";
 import { mergeClasses } from "@/utils/class-names";
-import type { PlanKind } from "@/utils/records/schema";
-
-const PLAN_KINDS: readonly PlanKind[] = ["monthly", "yearly", "lifetime"];
+import { PLAN_KINDS, type PlanKind } from "@/utils/records/schema";
 
 export const PLAN_TEXTS: Record<PlanKind, { readonly name: string; readonly terms: string }> = {
   monthly: { name: "Monthly", terms: "Renews every month until you cancel." },

@@ -1,12 +1,10 @@
 import { IDENTIFIERS } from "@/data/identifiers";
 import type { StoreBillingModule, StorePurchase } from "@/modules/store-billing";
 import type { Billing, Clock, PurchaseResult } from "@/services/types";
-import type { Entitlement, PlanKind } from "@/utils/records/schema";
+import { type Entitlement, PLAN_KINDS } from "@/utils/records/schema";
 
 import { deriveEntitlement, needsAcknowledgement } from "./entitlement";
 import { getStoreOutcome } from "./response-codes";
-
-const PLANS: readonly PlanKind[] = ["monthly", "yearly", "lifetime"];
 
 const DECLINE_MESSAGES = {
   notAllowed: "The store can't take a payment from this account. Check its payment settings and try again.",
@@ -46,7 +44,7 @@ export function createStoreBilling(store: StoreBillingModule, clock: Clock): Bil
     async getPlans() {
       const products = await store.getProducts(Object.values(IDENTIFIERS.products));
       if (products.length === 0) throw new Error("getProducts returned none of IDENTIFIERS.products");
-      return PLANS.flatMap((plan) => {
+      return PLAN_KINDS.flatMap((plan) => {
         const product = products.find(({ id }) => id === IDENTIFIERS.products[plan]);
         return product === undefined ? [] : [{ ...product, plan }];
       });

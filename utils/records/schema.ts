@@ -118,9 +118,11 @@ export const settingsSchema = v.object({
   lastBackupAt: v.nullable(timestampSchema),
 });
 
+export const PLAN_KINDS = ["monthly", "yearly", "lifetime"] as const;
+
 export const entitlementSchema = v.object({
   isPremium: v.boolean(),
-  plan: v.nullable(v.picklist(["monthly", "yearly", "lifetime"])),
+  plan: v.nullable(v.picklist(PLAN_KINDS)),
   /** Null does not mean lifetime: Google Play reports no expiry date. */
   expiresAt: v.nullable(timestampSchema),
   lastCheckedAt: timestampSchema,
